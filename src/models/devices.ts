@@ -1,0 +1,80 @@
+import type {
+  LockScreenCard,
+  Notice,
+  NoticeEvent,
+  NoticePermission,
+  SoundName,
+  SystemSettingsPage,
+} from "./notice";
+
+export interface KeyValueStore {
+  keys(): Promise<string[]>;
+  read(key: string): Promise<string | null>;
+  /** One transaction: every entry is written, or none. */
+  write(entries: Record<string, string>): Promise<void>;
+}
+
+export interface NoticeScheduler {
+  /** Whether a delivery wakes the app, so that it can plan further ahead. */
+  readonly wakesOnDelivery: boolean;
+  /** Arms the notice, replacing one with its id. Gives the system's id. */
+  schedule(notice: Notice): Promise<string>;
+  /** Disarms a pending notice. One already on show stays. */
+  cancel(osId: string): Promise<void>;
+  /** Disarms every pending notice. */
+  cancelAll(): Promise<void>;
+  pendingIds(): Promise<string[]>;
+  permissionStatus(): Promise<NoticePermission>;
+  requestPermission(): Promise<void>;
+  /** Shows, updates or (with null) removes the card. Android only. */
+  showLockScreenCard(card: LockScreenCard | null): Promise<void>;
+  /** Clears the step and end notices that are on show. */
+  clearRunNotices(): Promise<void>;
+  openSystemSettings(page: SystemSettingsPage): Promise<void>;
+  /**
+   * Reports events in the foreground and the background. A background task
+   * lasts until the listener's promise settles. Called once, at start-up.
+   */
+  listen(listener: (event: NoticeEvent) => Promise<void>): void;
+  /** Reports, to the listener, the tap that launched the app, if one did. */
+  reportLaunchTap(): Promise<void>;
+}
+
+export interface Speaker {
+  /** Loads every sound. Later calls are free, or retry after a failure. */
+  load(): Promise<void>;
+  /** Plays from the start, once loaded. Rejects if the sound cannot play. */
+  play(sound: SoundName): Promise<void>;
+  stop(sound: SoundName): void;
+}
+
+export type PickedFile =
+  { status: "read"; text: string } | { status: "cancelled" | "tooLarge" };
+
+export interface FileDialogs {
+  /** Saves the text where the user chooses. False if they cancel. */
+  save(name: string, text: string): Promise<boolean>;
+  /** Reads a file of the user's choice as UTF-8, without a byte-order mark. */
+  open(maxBytes: number): Promise<PickedFile>;
+}
+
+export interface Lifecycle {
+  /** False when locked, behind another app, or running without a screen. */
+  isForeground(): boolean;
+  onChange(listener: (foreground: boolean) => void): () => void;
+}
+
+/** Everything the app asks of the phone. Tests pass in-memory ones. */
+export interface Devices {
+  storage: KeyValueStore;
+  notices: NoticeScheduler;
+  speaker: Speaker;
+  files: FileDialogs;
+  lifecycle: Lifecycle;
+  vibrate(kind: "tap" | "step"): void;
+  keepAwake(on: boolean): void;
+  /** Speaks through the screen reader, if one is on. */
+  announce(text: string): void;
+  /** The user's languages as two-letter codes, best first. */
+  languages(): string[];
+}

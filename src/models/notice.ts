@@ -1,0 +1,68 @@
+import type { CivilDate } from "./date";
+
+export const SOUNDS = [
+  "work",
+  "rest",
+  "prep",
+  "reminder",
+  "tick",
+  "end",
+] as const;
+export type SoundName = (typeof SOUNDS)[number];
+
+export type NoticeKind =
+  "timerEnd" | "timerStep" | "eventReminder" | "dailyLunar" | "auspicious";
+
+/** What a tap on a notice opens: the run (or its summary), or a day. */
+export type NoticeTarget = "run" | CivilDate;
+
+export interface Notice {
+  /** Stable across replans. The system knows the notice by the same id. */
+  id: string;
+  kind: NoticeKind;
+  fireAt: number;
+  eventId?: string;
+  title: string;
+  body: string;
+  /** One of the app's sounds, the system's own, or none. */
+  sound: Exclude<SoundName, "tick"> | "system" | "silent";
+  /** The name under which Android's settings list notices with this sound. */
+  channelName: string;
+  /** How long it stays on show. Without it, until the user clears it. */
+  showForMs?: number;
+  target: NoticeTarget;
+}
+
+export interface ScheduledNotice extends Notice {
+  /** Absent while permission is denied. */
+  osId?: string;
+}
+
+export type LockScreenControl = "pause" | "resume" | "skip" | "continue";
+
+/** The current step, as Android's lock screen shows it. */
+export interface LockScreenCard {
+  title: string;
+  body: string;
+  channelName: string;
+  /** The card counts down to this time. Absent while paused or waiting. */
+  endsAt?: number;
+  controls: { id: LockScreenControl; label: string }[];
+}
+
+export type NoticeEvent =
+  | { type: "delivered" }
+  | { type: "opened"; target: NoticeTarget }
+  | { type: "control"; control: LockScreenControl };
+
+export interface NoticePermission {
+  /** Android says "denied" even before it has been asked. */
+  notices: "granted" | "denied" | "unasked";
+  /** Android only: whether alarms may fire on the second. */
+  exactAlarms?: boolean;
+  /** Android only: whether the battery saver may hold the app's alarms back. */
+  batteryRestricted?: boolean;
+}
+
+export type SystemSettingsPage =
+  "notifications" | "alarms" | "battery" | "hibernation";
