@@ -1,0 +1,108 @@
+import {
+  CachesDirectoryPath,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+} from "@dr.pogodin/react-native-fs";
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from "@react-native-documents/picker";
+import { Platform } from "react-native";
+
+import type { FileDialogs, PickedFile } from "../models/devices";
+
+const BYTE_ORDER_MARK = /^\uFEFF/;
+
+/** Gives null if the user closes the dialog. */
+async function unlessCancelled<T>(dialog: Promise<T>): Promise<T | null> {
+  try {
+    return await dialog;
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** The picker gives percent-encoded addresses; react-native-fs takes paths. */
+function pathOf(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ""));
+}
+
+/** A copy that is already gone, or stays in the cache, spoils no result. */
+async function discard(path: string): Promise<void> {
+  await unlink(path).catch(() => undefined);
+}
+
+async function save(name: string, text: string): Promise<boolean> {
+  // iOS suggests the name of the file it is given.
+  const path = `${CachesDirectoryPath}/${name}`;
+  try {
+    await writeFile(path, text, "utf8");
+    const saved = await unlessCancelled(
+      saveDocuments({
+        sourceUris: [
+          `file://${path.split("/").map(encodeURIComponent).join("/")}`,
+        ],
+        fileName: name,
+        mimeType: "application/json",
+        copy: true,
+      }),
+    );
+    if (saved?.[0].error) {
+      throw new Error(saved[0].error);
+    }
+    return saved !== null;
+  } finally {
+    await discard(path);
+  }
+}
+
+async function readWithin(path: string, maxBytes: number): Promise<PickedFile> {
+  if ((await stat(path)).size > maxBytes) {
+    return { status: "tooLarge" };
+  }
+  const text = await readFile(path, "utf8");
+  return { status: "read", text: text.replace(BYTE_ORDER_MARK, "") };
+}
+
+async function open(maxBytes: number): Promise<PickedFile> {
+  // No filter by type: many Android providers do not know .json.
+  const picked = await unlessCancelled(pick({ mode: "import" }));
+  if (!picked) {
+    return { status: "cancelled" };
+  }
+  const [{ uri, size }] = picked;
+
+  // iOS hands over a copy of its own making.
+  if (Platform.OS === "ios") {
+    return readWithin(pathOf(uri), maxBytes).finally(() =>
+      discard(pathOf(uri)),
+    );
+  }
+
+  if (size !== null && size > maxBytes) {
+    return { status: "tooLarge" };
+  }
+  // Android hands over a content:// address, whose provider may give no size.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: "import.json" }],
+    destination: "cachesDirectory",
+  });
+  if (copy.status === "error") {
+    throw new Error(copy.copyError);
+  }
+  const path = pathOf(copy.localUri);
+  return readWithin(path, maxBytes).finally(() => discard(path));
+}
+
+export const files: FileDialogs = { save, open };

@@ -1,0 +1,28 @@
+import { AppState } from "react-native";
+
+import type { Lifecycle } from "../models/devices";
+
+/**
+ * iOS is "inactive" under Control Centre or a system dialog, still on screen.
+ * Android starts a headless task in "background".
+ */
+function isOnScreen(state: string | null | undefined): boolean {
+  return state !== "background";
+}
+
+function isForeground(): boolean {
+  return isOnScreen(AppState.currentState);
+}
+
+function onChange(listener: (foreground: boolean) => void): () => void {
+  let foreground = isForeground();
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (isOnScreen(state) !== foreground) {
+      foreground = !foreground;
+      listener(foreground);
+    }
+  });
+  return () => subscription.remove();
+}
+
+export const lifecycle: Lifecycle = { isForeground, onChange };

@@ -1,0 +1,18 @@
+import type { NoticeTarget } from "../../models/notice";
+
+/** A notification's data holds flat strings. */
+export function encodeTarget(target: NoticeTarget): string {
+  return target === "run"
+    ? target
+    : `${target.year}-${target.month}-${target.day}`;
+}
+
+export function decodeTarget(text: unknown): NoticeTarget | undefined {
+  if (text === "run") {
+    return text;
+  }
+  const date = /^(\d+)-(\d+)-(\d+)$/.exec(String(text));
+  return date
+    ? { year: Number(date[1]), month: Number(date[2]), day: Number(date[3]) }
+    : undefined;
+}

@@ -1,0 +1,4 @@
+export {
+  activateKeepAwake as holdScreen,
+  deactivateKeepAwake as releaseScreen,
+} from "@sayem314/react-native-keep-awake";

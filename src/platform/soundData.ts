@@ -1,0 +1,15 @@
+// For the browser only. Inlined, so that a loaded page needs no network.
+import end from "../../android/app/src/main/res/raw/cue_end.wav?inline";
+import prep from "../../android/app/src/main/res/raw/cue_prep.wav?inline";
+import reminder from "../../android/app/src/main/res/raw/cue_reminder.wav?inline";
+import rest from "../../android/app/src/main/res/raw/cue_rest.wav?inline";
+import tick from "../../android/app/src/main/res/raw/cue_tick.wav?inline";
+import work from "../../android/app/src/main/res/raw/cue_work.wav?inline";
+import type { SoundName } from "../models/notice";
+
+const DATA_URLS = { work, rest, prep, reminder, tick, end };
+
+export function soundBytes(sound: SoundName): ArrayBuffer {
+  const bytes = atob(DATA_URLS[sound].split(",")[1]);
+  return Uint8Array.from(bytes, (byte) => byte.charCodeAt(0)).buffer;
+}

@@ -1,0 +1,12 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+
+import type { KeyValueStore } from "../models/devices";
+
+// Unlike the default store, a named one is kept out of iCloud backups.
+const database = createAsyncStorage("timer-lunar-calendar");
+
+export const storage: KeyValueStore = {
+  keys: () => database.getAllKeys(),
+  read: (key) => database.getItem(key),
+  write: (entries) => database.setMany(entries),
+};
