@@ -1,0 +1,51 @@
+import type { CivilDate, LunarDate } from "../../models/date";
+import { julianDayOf } from "../civil";
+
+// prettier-ignore
+const STEMS = [
+  "Giáp", "Ất", "Bính", "Đinh", "Mậu", "Kỷ", "Canh", "Tân", "Nhâm", "Quý",
+];
+// prettier-ignore
+export const BRANCHES = [
+  "Tý", "Sửu", "Dần", "Mão", "Thìn", "Tỵ",
+  "Ngọ", "Mùi", "Thân", "Dậu", "Tuất", "Hợi",
+];
+
+function nameOf(stem: number, branch: number): string {
+  return `${STEMS[stem % 10]} ${BRANCHES[branch % 12]}`;
+}
+
+export function dayBranchOf(date: CivilDate): number {
+  return (julianDayOf(date) + 1) % 12;
+}
+
+export function canChiOfDay(date: CivilDate): string {
+  return nameOf(julianDayOf(date) + 9, dayBranchOf(date));
+}
+
+/** A leap month takes the name of the month it repeats. */
+export function canChiOfMonth({ year, month, leap }: LunarDate): string {
+  return nameOf(12 * year + month + 3, month + 1) + (leap ? " nhuận" : "");
+}
+
+export function canChiOfYear(lunarYear: number): string {
+  return nameOf(lunarYear + 6, lunarYear + 8);
+}
+
+/** The two clock hours that a branch names, in minutes of the day. */
+export function periodOf(branch: number): { from: number; to: number } {
+  return { from: ((2 * branch + 23) % 24) * 60, to: (2 * branch + 1) * 60 };
+}
+
+/** 0 in clash (xung), 2 in harmony (tam hợp or lục hợp), otherwise 1. */
+export function animalScoresOf(dayBranch: number): number[] {
+  return BRANCHES.map((_, branch) => {
+    const apart = Math.abs(branch - dayBranch);
+    if (apart === 6) {
+      return 0;
+    }
+    const inHarmony =
+      apart === 4 || apart === 8 || (branch + dayBranch) % 12 === 1;
+    return inHarmony ? 2 : 1;
+  });
+}
