@@ -1,0 +1,164 @@
+import type { CivilDate } from "../../models/date";
+import { fromDayNumber, monthLength, toDayNumber } from "../civil";
+import {
+  type DateFault,
+  dayFault,
+  findMonth,
+  FIRST_DAY,
+  isSupported,
+  LAST_DAY,
+  lunarFault,
+  monthHolding,
+  solarFault,
+} from "../lunar";
+import { addToDay, inDayOrder } from "./byDay";
+
+/** The part of an event that says when it falls. */
+export interface EventDate extends CivilDate {
+  calendarKind: "solar" | "lunar";
+  isLeapMonth: boolean;
+  yearly: boolean;
+}
+
+/** How a year that lacks the event's exact date stands in for it. */
+export type Fallback = "ordinaryMonth" | "day29" | "february28";
+
+export interface Resolved {
+  dayNumber: number;
+  fallbacks: Fallback[];
+}
+
+const LONG_LUNAR_MONTH = 30;
+
+/** Where the event falls in one year of its own calendar. */
+function resolve(event: EventDate, year: number): Resolved | undefined {
+  const fallbacks: Fallback[] = [];
+  if (event.calendarKind === "solar") {
+    const day = Math.min(event.day, monthLength(year, event.month));
+    if (day < event.day) {
+      fallbacks.push("february28");
+    }
+    const dayNumber = toDayNumber({ year, month: event.month, day });
+    return { dayNumber, fallbacks };
+  }
+  const month =
+    (event.isLeapMonth ? findMonth(year, event.month, true) : undefined) ??
+    findMonth(year, event.month, false);
+  if (!month) {
+    return undefined;
+  }
+  if (event.isLeapMonth && !month.leap) {
+    fallbacks.push("ordinaryMonth");
+  }
+  if (event.day > month.length) {
+    fallbacks.push("day29");
+  }
+  const dayNumber = month.start + Math.min(event.day, month.length) - 1;
+  return { dayNumber, fallbacks };
+}
+
+/** Why the event's date cannot be stored, in detail. */
+export function eventDateFault(event: EventDate): DateFault | undefined {
+  if (event.calendarKind === "solar") {
+    return solarFault(event);
+  }
+  const fault = lunarFault({ ...event, leap: event.isLeapMonth });
+  const mayFallBack =
+    event.yearly &&
+    (fault?.cause === "noLeapMonth" || fault?.cause === "noSuchDay");
+  if (!mayFallBack) {
+    return fault;
+  }
+  const first = resolve(event, event.year);
+  return (
+    dayFault(event.day, LONG_LUNAR_MONTH) ??
+    (first && isSupported(fromDayNumber(first.dayNumber))
+      ? undefined
+      : { cause: "outOfRange" })
+  );
+}
+
+export function dateProblem(
+  event: EventDate,
+): "impossible" | "outOfRange" | undefined {
+  const fault = eventDateFault(event);
+  if (!fault) {
+    return undefined;
+  }
+  return fault.cause === "outOfRange" ? "outOfRange" : "impossible";
+}
+
+/**
+ * Gives a function that finds an event's occurrences between two day numbers,
+ * both included. What depends on the span alone is worked out once, since the
+ * callers ask about every event in turn.
+ */
+export function resolverFor(
+  fromDay: number,
+  toDay: number,
+): (event: EventDate, atMost?: number) => Resolved[] {
+  const first = Math.max(fromDay, toDayNumber(FIRST_DAY));
+  const last = Math.min(toDay, toDayNumber(LAST_DAY));
+  if (first > last) {
+    return () => [];
+  }
+  const years = {
+    solar: { from: fromDayNumber(first).year, to: fromDayNumber(last).year },
+    lunar: { from: monthHolding(first).year, to: monthHolding(last).year },
+  };
+  return (event, atMost = Infinity) => {
+    const { from, to } = years[event.calendarKind];
+    const lastYear = event.yearly ? to : Math.min(to, event.year);
+    const found: Resolved[] = [];
+    let year = Math.max(from, event.year);
+    for (; year <= lastYear && found.length < atMost; year += 1) {
+      const each = resolve(event, year);
+      if (each && each.dayNumber >= first && each.dayNumber <= last) {
+        found.push(each);
+      }
+    }
+    return found;
+  };
+}
+
+export interface Occurrence<E extends EventDate> {
+  event: E;
+  date: CivilDate;
+  fallbacks: Fallback[];
+}
+
+/** The event's first occurrence on or after a date. */
+export function nextOccurrence<E extends EventDate>(
+  event: E,
+  from: CivilDate,
+): Occurrence<E> | undefined {
+  const [next] = resolverFor(toDayNumber(from), Infinity)(event, 1);
+  return (
+    next && {
+      event,
+      date: fromDayNumber(next.dayNumber),
+      fallbacks: next.fallbacks,
+    }
+  );
+}
+
+/** Both ends included. By date, then all-day events, then by time. */
+export function occurrencesBetween<E extends EventDate & { timeMin?: number }>(
+  events: readonly E[],
+  from: CivilDate,
+  to: CivilDate,
+): Occurrence<E>[] {
+  const resolveAll = resolverFor(toDayNumber(from), toDayNumber(to));
+  const days = new Map<number, Omit<Occurrence<E>, "date">[]>();
+  for (const event of events) {
+    for (const { dayNumber, fallbacks } of resolveAll(event)) {
+      addToDay(days, dayNumber, { event, fallbacks });
+    }
+  }
+  return inDayOrder(days).flatMap(([dayNumber, found]) => {
+    const date = fromDayNumber(dayNumber);
+    return found
+      .sort((a, b) => (a.event.timeMin ?? -1) - (b.event.timeMin ?? -1))
+      .map(({ event, fallbacks }) => ({ event, date, fallbacks }));
+  });
+}
