@@ -102,7 +102,9 @@ async function open(maxBytes: number): Promise<PickedFile> {
     throw new Error(copy.copyError);
   }
   const path = pathOf(copy.localUri);
-  return readWithin(path, maxBytes).finally(() => discard(path));
+  // The picker makes a folder for each copy.
+  const folder = path.slice(0, path.lastIndexOf("/"));
+  return readWithin(path, maxBytes).finally(() => discard(folder));
 }
 
 export const files: FileDialogs = { save, open };

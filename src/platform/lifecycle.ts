@@ -1,6 +1,7 @@
 import { AppState } from "react-native";
 
 import type { Lifecycle } from "../models/devices";
+import { refreshTimeZone } from "./timeZone";
 
 /**
  * iOS is "inactive" under Control Centre or a system dialog, still on screen.
@@ -19,6 +20,9 @@ function onChange(listener: (foreground: boolean) => void): () => void {
   const subscription = AppState.addEventListener("change", (state) => {
     if (isOnScreen(state) !== foreground) {
       foreground = !foreground;
+      if (foreground) {
+        refreshTimeZone();
+      }
       listener(foreground);
     }
   });

@@ -46,6 +46,8 @@ async function load(): Promise<void> {
 }
 
 /**
+ * Settles when the sound ends or is stopped.
+ *
  * Each player is used once. On iOS the library restarts its last player when a
  * phone call ends, even one that had finished, unless it has been released.
  */

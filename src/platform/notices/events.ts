@@ -6,6 +6,7 @@ import notifee, {
 import { Platform } from "react-native";
 
 import type { LockScreenControl, NoticeEvent } from "../../models/notice";
+import { refreshTimeZone } from "../timeZone";
 import { CARD_ID, OPEN_ACTION } from "./content";
 import { decodeTarget } from "./target";
 
@@ -18,6 +19,11 @@ let lastTap: { key: string; echoUntil: number } | undefined;
 
 function keyOf({ id, data }: Notification): string {
   return `${id} ${data?.fireAt}`;
+}
+
+/** A delivery leads to a new card, so reporting the card's own would loop. */
+function isCard({ id }: Notification): boolean {
+  return id === CARD_ID;
 }
 
 async function reportTap(notification: Notification): Promise<void> {
@@ -44,8 +50,9 @@ async function handle({ type, detail }: Event): Promise<void> {
     if (control) {
       await report?.({ type: "control", control });
     }
-  } else if (type === EventType.DELIVERED && notification.id !== CARD_ID) {
-    // A delivery leads to a new card, so the card's own would start a loop.
+  } else if (type === EventType.DELIVERED && !isCard(notification)) {
+    // The app may have been in the background since before a journey.
+    refreshTimeZone();
     await report?.({ type: "delivered" });
   }
 }
