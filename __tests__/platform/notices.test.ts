@@ -1,0 +1,540 @@
+import { bootPhone, EMITS_EVENTS, settle } from "./phone";
+
+const NOW = Date.UTC(2027, 0, 6, 7);
+const EVENT = "app.notifee.notification-event";
+// The numbers that Notifee's native code sends and reads.
+const [DISMISSED, PRESS, ACTION_PRESS, DELIVERED, CREATED] = [0, 1, 2, 3, 7];
+const [INEXACT_WHILE_IDLE, EXACT_WHILE_IDLE, ALARM_CLOCK] = [1, 3, 4];
+const [ON_SHOW, PENDING] = [1, 2];
+
+const STEP = {
+  id: "step-2",
+  kind: "timerStep",
+  fireAt: NOW + 20_300,
+  title: "Rest",
+  body: "0:10, round 1 of 8",
+  sound: "rest",
+  channelName: "Rest steps",
+  showForMs: 10_000,
+  target: "run",
+};
+const END = {
+  ...STEP,
+  id: "end",
+  kind: "timerEnd",
+  sound: "end",
+  showForMs: undefined,
+};
+const REMINDER = {
+  id: "event-1",
+  kind: "eventReminder",
+  fireAt: NOW + 86_400_000,
+  title: "Giỗ ông nội",
+  body: "In 3 days",
+  sound: "system",
+  channelName: "Reminders",
+  target: { year: 2027, month: 4, day: 16 },
+};
+const CARD = {
+  title: "Work",
+  body: "Round 1 of 8",
+  channelName: "Running timer",
+  endsAt: NOW + 20_000,
+  controls: [
+    { id: "pause", label: "Pause" },
+    { id: "skip", label: "Skip" },
+  ],
+};
+
+/** The real adapter and Notifee's real JavaScript, over a recording module. */
+function start(os) {
+  const pending = new Map();
+  const shown = new Map();
+  const channels = new Map();
+  const settings = { authorizationStatus: 1, android: { alarm: 1 }, ios: {} };
+  function remove(from, ids) {
+    ids.forEach((id) => from.delete(id));
+  }
+  const native = {
+    ...EMITS_EVENTS,
+    ANDROID_API_LEVEL: 36,
+    createChannel: jest.fn(async (channel) =>
+      channels.set(channel.id, channel),
+    ),
+    createTriggerNotification: jest.fn(async (notification, trigger) =>
+      pending.set(notification.id, { ...notification, trigger }),
+    ),
+    displayNotification: async (shows) => shown.set(shows.id, shows),
+    getTriggerNotificationIds: async () => [...pending.keys()],
+    getDisplayedNotifications: async () =>
+      [...shown.values()].map((notification) => ({ notification })),
+    getNotificationSettings: async () => settings,
+    requestPermission: jest.fn(async () => settings),
+    getInitialNotification: jest.fn(async () => null),
+    ...(os === "android"
+      ? {
+          async cancelAllNotificationsWithIds(ids, type) {
+            remove(pending, type === ON_SHOW ? [] : ids);
+            remove(shown, type === PENDING ? [] : ids);
+          },
+          isBatteryOptimizationEnabled: async () => true,
+          openNotificationSettings: jest.fn(async () => {}),
+          openAlarmPermissionSettings: jest.fn(async () => {}),
+          openBatteryOptimizationSettings: jest.fn(async () => {}),
+        }
+      : {
+          cancelTriggerNotification: async (id) => remove(pending, [id]),
+          cancelTriggerNotificationsWithIds: async (ids) =>
+            remove(pending, ids),
+          cancelDisplayedNotificationsWithIds: async (ids) =>
+            remove(shown, ids),
+        }),
+  };
+  const { AppRegistry, DeviceEventEmitter, Linking } = bootPhone(os, {
+    NotifeeApiModule: native,
+  });
+  const tasks = new Map();
+  jest
+    .spyOn(AppRegistry, "registerHeadlessTask")
+    .mockImplementation((name, provider) => tasks.set(name, provider));
+  const { notices } = require("../../src/platform/notices/scheduler");
+  const listener = jest.fn(async () => {});
+  notices.listen(listener);
+
+  return {
+    notices,
+    native,
+    pending,
+    shown,
+    channels,
+    settings,
+    listener,
+    Linking,
+    heard: () => listener.mock.calls.map(([event]) => event),
+    async arm(notice) {
+      return pending.get(await notices.schedule(notice));
+    },
+    async deliver(notice) {
+      await notices.schedule(notice);
+      shown.set(notice.id, pending.get(notice.id));
+      pending.delete(notice.id);
+      return shown.get(notice.id);
+    },
+    async inForeground(type, detail) {
+      DeviceEventEmitter.emit(EVENT, { type, detail });
+      await settle();
+    },
+    async inBackground(type, detail) {
+      if (os === "android") {
+        await tasks.get(EVENT)()({ type, detail });
+      } else {
+        DeviceEventEmitter.emit(`${EVENT}-background`, { type, detail });
+        await settle();
+      }
+    },
+  };
+}
+
+function tapOn(notification) {
+  return { notification, pressAction: { id: "default" } };
+}
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+afterEach(() => jest.useRealTimers());
+
+describe.each(["android", "ios"])("on %s", (os) => {
+  test("a notice replaces the pending one with its id", async () => {
+    const phone = start(os);
+    expect(await phone.notices.schedule(STEP)).toBe("step-2");
+    expect((await phone.arm({ ...STEP, title: "Walk" })).title).toBe("Walk");
+    expect(await phone.notices.pendingIds()).toEqual(["step-2"]);
+  });
+
+  test.each(["work", "rest", "prep", "reminder", "end", "system", "silent"])(
+    "Notifee accepts the sound %s, with an empty body",
+    async (sound) => {
+      expect(await start(os).arm({ ...END, sound, body: "" })).toBeDefined();
+    },
+  );
+
+  test("cancelling leaves what is on show", async () => {
+    const phone = start(os);
+    await phone.deliver(STEP);
+    await phone.arm(END);
+    await phone.arm(REMINDER);
+
+    await phone.notices.cancel("step-2");
+    await phone.notices.cancel("end");
+    expect(await phone.notices.pendingIds()).toEqual(["event-1"]);
+    await phone.notices.cancelAll();
+    expect(await phone.notices.pendingIds()).toEqual([]);
+    expect([...phone.shown.keys()]).toEqual(["step-2"]);
+  });
+
+  test("clearing the run's notices leaves reminders and pending ones", async () => {
+    const phone = start(os);
+    await phone.deliver(STEP);
+    await phone.deliver(END);
+    await phone.deliver(REMINDER);
+    await phone.arm(END);
+
+    await phone.notices.clearRunNotices();
+    expect([...phone.shown.keys()]).toEqual(["event-1"]);
+    expect(await phone.notices.pendingIds()).toEqual(["end"]);
+  });
+
+  test("a refusal by the phone rejects, and the next call works", async () => {
+    const phone = start(os);
+    phone.native.createTriggerNotification.mockRejectedValueOnce(
+      new Error("refused"),
+    );
+    await expect(phone.notices.schedule(END)).rejects.toThrow("refused");
+    expect(await phone.notices.schedule(END)).toBe("end");
+  });
+
+  test("a refusal by Notifee's validator rejects rather than throws", async () => {
+    await expect(
+      start(os).notices.schedule({ ...END, id: "" }),
+    ).rejects.toThrow("invalid notification ID");
+  });
+
+  test.each(["inForeground", "inBackground"])(
+    "a tap %s reports what to open",
+    async (where) => {
+      const phone = start(os);
+      await phone[where](PRESS, tapOn(await phone.deliver(END)));
+      await phone[where](PRESS, tapOn(await phone.deliver(REMINDER)));
+      expect(phone.heard()).toEqual([
+        { type: "opened", target: "run" },
+        { type: "opened", target: { year: 2027, month: 4, day: 16 } },
+      ]);
+    },
+  );
+
+  test("a delivery is reported, but not arming, dismissing or a stranger", async () => {
+    const phone = start(os);
+    const notification = await phone.deliver(STEP);
+    await phone.inBackground(CREATED, { notification });
+    await phone.inBackground(DISMISSED, { notification });
+    await phone.inBackground(PRESS, tapOn({ id: "other", data: {} }));
+    await phone.inBackground(4, { blocked: true });
+    await phone.inForeground(DELIVERED, { notification });
+    expect(phone.heard()).toEqual([{ type: "delivered" }]);
+  });
+});
+
+describe("on Android", () => {
+  test("a run notice is an alarm clock that shows on the lock screen", async () => {
+    const phone = start("android");
+    const armed = await phone.arm(STEP);
+    expect(armed.trigger).toMatchObject({
+      timestamp: STEP.fireAt,
+      alarmManager: { type: ALARM_CLOCK },
+    });
+    expect(armed.android).toMatchObject({
+      channelId: "rest-v1",
+      sound: "cue_rest",
+      smallIcon: "ic_notice",
+      category: "alarm",
+      visibility: 1,
+      timeoutAfter: 10_000,
+      pressAction: { id: "default", launchActivity: "default" },
+    });
+    expect(phone.notices.wakesOnDelivery).toBe(true);
+  });
+
+  test("a calendar notice is exact while idle, private, and stays", async () => {
+    const armed = await start("android").arm(REMINDER);
+    expect(armed.trigger.alarmManager.type).toBe(EXACT_WHILE_IDLE);
+    expect(armed.android).toMatchObject({
+      category: "reminder",
+      visibility: 0,
+    });
+    expect(armed.android).not.toHaveProperty("timeoutAfter");
+  });
+
+  test("without exact alarms an inexact one is armed, until they return", async () => {
+    const phone = start("android");
+    phone.settings.android.alarm = 0;
+    for (const notice of [END, REMINDER]) {
+      const { trigger } = await phone.arm(notice);
+      expect(trigger.alarmManager.type).toBe(INEXACT_WHILE_IDLE);
+    }
+    phone.settings.android.alarm = 1;
+    expect((await phone.arm(END)).trigger.alarmManager.type).toBe(ALARM_CLOCK);
+  });
+
+  test("each sound has a channel, made once and renamed on demand", async () => {
+    const phone = start("android");
+    for (const notice of [STEP, STEP, REMINDER, { ...END, sound: "silent" }]) {
+      await phone.arm(notice);
+    }
+    expect(phone.native.createChannel).toHaveBeenCalledTimes(3);
+    expect([...phone.channels.values()].map((c) => [c.id, c.sound])).toEqual([
+      ["rest-v1", "cue_rest"],
+      ["system-v1", "default"],
+      ["silent-v1", undefined],
+    ]);
+
+    await phone.arm({ ...STEP, channelName: "Bước nghỉ" });
+    expect(phone.channels.get("rest-v1").name).toBe("Bước nghỉ");
+  });
+
+  test("a channel that was refused is made at the next try", async () => {
+    const phone = start("android");
+    phone.native.createChannel.mockRejectedValueOnce(new Error("refused"));
+    await expect(phone.notices.schedule(STEP)).rejects.toThrow("refused");
+    await phone.arm(STEP);
+    expect(phone.channels.has("rest-v1")).toBe(true);
+  });
+
+  test.each([0, 40])("a notice %i ms overdue shows at once", async (late) => {
+    const phone = start("android");
+    await phone.arm(END);
+    expect(await phone.notices.schedule({ ...END, fireAt: NOW - late })).toBe(
+      "end",
+    );
+    expect([...phone.shown.keys()]).toEqual(["end"]);
+    expect(phone.pending.size).toBe(0);
+  });
+
+  test("the user's text is not read as HTML", async () => {
+    const armed = await start("android").arm({
+      ...STEP,
+      title: "Keep <80 & stir",
+      body: "<b>Salt\nPepper",
+    });
+    expect(armed.title).toBe("Keep &lt;80 &amp; stir");
+    expect(armed.body).toBe("&lt;b>Salt<br>Pepper");
+    expect(armed.android.style.text).toBe(armed.body);
+  });
+
+  test("the card counts down in silence, and outlives its buttons", async () => {
+    const phone = start("android");
+    await phone.notices.showLockScreenCard(CARD);
+    const [{ android }] = phone.shown.values();
+    expect(android).toMatchObject({
+      ongoing: true,
+      autoCancel: false,
+      visibility: 1,
+      showChronometer: true,
+      chronometerDirection: "down",
+      timestamp: CARD.endsAt,
+    });
+    // No launchActivity: the buttons work without the app's screen.
+    expect(android.actions).toEqual([
+      { title: "Pause", pressAction: { id: "pause" } },
+      { title: "Skip", pressAction: { id: "skip" } },
+    ]);
+    const channel = phone.channels.get(android.channelId);
+    expect(channel.vibration).toBe(false);
+    expect(channel).not.toHaveProperty("sound");
+  });
+
+  test("the card is updated in place, and removed only by null", async () => {
+    const phone = start("android");
+    await phone.notices.showLockScreenCard(CARD);
+    await phone.notices.showLockScreenCard({ ...CARD, endsAt: undefined });
+    await phone.notices.clearRunNotices();
+    await phone.notices.cancelAll();
+    expect([...phone.shown.values()]).toMatchObject([
+      { android: { showChronometer: false, showTimestamp: false } },
+    ]);
+
+    await phone.notices.showLockScreenCard(null);
+    expect(phone.shown.size).toBe(0);
+  });
+
+  test("the card's buttons are reported, but not its own delivery", async () => {
+    const phone = start("android");
+    await phone.notices.showLockScreenCard(CARD);
+    const [notification] = phone.shown.values();
+    await phone.inBackground(DELIVERED, { notification });
+    const controls = ["pause", "resume", "skip", "continue"];
+    for (const id of [...controls, "unknown"]) {
+      await phone.inBackground(ACTION_PRESS, {
+        notification,
+        pressAction: { id },
+      });
+    }
+    expect(phone.heard()).toEqual(
+      controls.map((control) => ({ type: "control", control })),
+    );
+  });
+
+  test("a background task lasts until the listener is done", async () => {
+    const phone = start("android");
+    const work = Promise.withResolvers();
+    phone.listener.mockReturnValue(work.promise);
+    const ended = jest.fn();
+    const notification = await phone.deliver(STEP);
+    phone.inBackground(DELIVERED, { notification }).then(ended);
+
+    await settle();
+    expect(ended).not.toHaveBeenCalled();
+    work.resolve();
+    await settle();
+    expect(ended).toHaveBeenCalled();
+  });
+
+  test.each(["press launch", "launch press", "launch", "launch press launch"])(
+    "a cold-start tap is reported once, arriving as: %s",
+    async (order) => {
+      const phone = start("android");
+      const tap = tapOn(await phone.deliver(END));
+      phone.native.getInitialNotification.mockResolvedValue(tap);
+      for (const way of order.split(" ")) {
+        await (way === "press"
+          ? phone.inBackground(PRESS, tap)
+          : phone.notices.reportLaunchTap());
+      }
+      expect(phone.heard()).toEqual([{ type: "opened", target: "run" }]);
+    },
+  );
+
+  test("the card that launched the app can be tapped again", async () => {
+    const phone = start("android");
+    await phone.notices.showLockScreenCard(CARD);
+    const tap = tapOn([...phone.shown.values()][0]);
+    phone.native.getInitialNotification.mockResolvedValueOnce(tap);
+    await phone.notices.reportLaunchTap();
+    jest.advanceTimersByTime(10_000);
+    await phone.inForeground(PRESS, tap);
+    await phone.inForeground(PRESS, tap);
+    expect(phone.listener).toHaveBeenCalledTimes(3);
+  });
+
+  test("a plain launch, a card's button or an old intent is no launch tap", async () => {
+    const phone = start("android");
+    const notification = await phone.deliver(END);
+    for (const initial of [
+      null,
+      { notification, pressAction: { id: "pause" } },
+      { notification },
+    ]) {
+      phone.native.getInitialNotification.mockResolvedValueOnce(initial);
+      await phone.notices.reportLaunchTap();
+    }
+    expect(phone.heard()).toEqual([]);
+  });
+
+  test("the permission includes exact alarms and the battery saver", async () => {
+    const phone = start("android");
+    expect(await phone.notices.permissionStatus()).toEqual({
+      notices: "granted",
+      exactAlarms: true,
+      batteryRestricted: true,
+    });
+    Object.assign(phone.settings, {
+      authorizationStatus: 0,
+      android: { alarm: 0 },
+    });
+    expect(await phone.notices.permissionStatus()).toMatchObject({
+      notices: "denied",
+      exactAlarms: false,
+    });
+  });
+
+  test.each([
+    ["notifications", "openNotificationSettings"],
+    ["alarms", "openAlarmPermissionSettings"],
+    ["battery", "openBatteryOptimizationSettings"],
+  ])("the %s settings open", async (page, method) => {
+    const phone = start("android");
+    await phone.notices.openSystemSettings(page);
+    expect(phone.native[method]).toHaveBeenCalledTimes(1);
+  });
+
+  test("hibernation is on the app's own settings page", async () => {
+    const phone = start("android");
+    await phone.notices.openSystemSettings("hibernation");
+    expect(phone.Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("on iOS", () => {
+  test("a run notice is time-sensitive, and silent over the app", async () => {
+    const phone = start("ios");
+    const { ios } = await phone.arm(STEP);
+    expect(ios).toMatchObject({
+      sound: "cue_rest.wav",
+      interruptionLevel: "timeSensitive",
+    });
+    expect(Object.values(ios.foregroundPresentationOptions)).not.toContain(
+      true,
+    );
+    expect(phone.notices.wakesOnDelivery).toBe(false);
+  });
+
+  test("a calendar notice is an ordinary one, shown over the app", async () => {
+    expect((await start("ios").arm(REMINDER)).ios).toMatchObject({
+      sound: "default",
+      interruptionLevel: "active",
+      foregroundPresentationOptions: { banner: true, list: true, sound: true },
+    });
+  });
+
+  test("a silent notice has no sound, and text is left as typed", async () => {
+    const armed = await start("ios").arm({
+      ...END,
+      sound: "silent",
+      title: "<80 & stir",
+    });
+    expect(armed.ios).not.toHaveProperty("sound");
+    expect(armed.title).toBe("<80 & stir");
+  });
+
+  test.each([
+    [20_000, 20_000],
+    [20_001, 21_000],
+    [20_999, 21_000],
+    [0, 1000],
+    [-40, 1000],
+  ])("a notice due in %i ms fires in %i", async (due, fires) => {
+    const { trigger } = await start("ios").arm({ ...END, fireAt: NOW + due });
+    expect(trigger.timestamp).toBe(NOW + fires);
+  });
+
+  test("a cold-start tap is reported once, by its queued event", async () => {
+    const phone = start("ios");
+    const tap = tapOn(await phone.deliver(END));
+    phone.native.getInitialNotification.mockResolvedValue(tap);
+    await phone.notices.reportLaunchTap();
+    await phone.inForeground(PRESS, tap);
+    expect(phone.heard()).toEqual([{ type: "opened", target: "run" }]);
+  });
+
+  test("there is no card", async () => {
+    const phone = start("ios");
+    await phone.notices.showLockScreenCard(CARD);
+    await phone.notices.showLockScreenCard(null);
+    expect(phone.shown.size).toBe(0);
+  });
+
+  test.each([
+    [-1, "unasked"],
+    [0, "denied"],
+    [1, "granted"],
+    [2, "granted"],
+  ])("authorisation %i is %s", async (status, notices) => {
+    const phone = start("ios");
+    phone.settings.authorizationStatus = status;
+    expect(await phone.notices.permissionStatus()).toEqual({ notices });
+  });
+
+  test("the app asks for alerts and sound only", async () => {
+    const phone = start("ios");
+    await phone.notices.requestPermission();
+    const [asked] = phone.native.requestPermission.mock.calls[0];
+    expect(Object.keys(asked).filter((key) => asked[key])).toEqual([
+      "alert",
+      "sound",
+    ]);
+  });
+
+  test("settings open on the app's own page", async () => {
+    const phone = start("ios");
+    await phone.notices.openSystemSettings("notifications");
+    expect(phone.Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
