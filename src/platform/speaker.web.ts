@@ -11,19 +11,19 @@ let context: AudioContext | undefined;
 
 /** Web Audio, because an audio element may take the focus from other music. */
 function output(): AudioContext {
-  if (!context) {
-    const created = new AudioContext();
-    // Safari lets a context start only from inside a gesture.
-    document.addEventListener("pointerup", () => created.resume(), true);
-    context = created;
-  }
+  context ??= new AudioContext();
   return context;
 }
+
+// Safari lets a context start only from inside a gesture.
+document.addEventListener("pointerup", () => output().resume(), true);
 
 function decoded(sound: SoundName): Promise<AudioBuffer> {
   let buffer = buffers.get(sound);
   if (!buffer) {
-    buffer = output().decodeAudioData(soundBytes(sound));
+    // Unlike the output, an offline context needs no gesture.
+    const decoder = new OfflineAudioContext(1, 1, 44100);
+    buffer = decoder.decodeAudioData(soundBytes(sound));
     buffers.set(sound, buffer);
     buffer.catch(() => buffers.delete(sound));
   }
