@@ -41,6 +41,7 @@ function bundle(platform) {
     "--dev=false",
     "--minify=false",
     `--bundle-output=${source}`,
+    `--assets-dest=${join(folder, "assets")}`,
   ]);
   // With a source map, the debug information stays out of the bytecode.
   run(packageFile("hermes-compiler", "hermesc", COMPILERS[process.platform]), [
