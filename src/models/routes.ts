@@ -1,0 +1,15 @@
+import type { CivilDate } from "./date";
+
+export const PAGES = ["timer", "calendar", "almanac", "settings"] as const;
+export type PageName = (typeof PAGES)[number];
+
+export type StackRoutes = {
+  Shell: { screen: PageName } | undefined;
+  Run: undefined;
+  FlowEditor: { presetId?: string };
+  Stopwatch: undefined;
+  DayDetail: { date: CivilDate };
+  Converter: undefined;
+  /** An event to edit, or the solar date that a new one starts from. */
+  EventEditor: { eventId?: string; date?: CivilDate };
+};

@@ -1,0 +1,49 @@
+import { type InferType, object } from "yup";
+
+import { choice, flag, minuteOfDay, whole } from "./fields";
+import { LIMITS } from "./limits";
+import { PAGES } from "./routes";
+
+export const THEMES = ["system", "light", "dark"] as const;
+
+export const settingsSchema = object({
+  timerSound: flag,
+  timerNotify: flag,
+  countdownTicks: flag,
+  haptics: flag,
+  keepAwake: flag,
+  dailyLunar: flag,
+  dailyLunarTimeMin: minuteOfDay,
+  auspiciousAlerts: flag,
+  /** 0 is Sunday. */
+  weekStart: whole(0, 6),
+  theme: choice(THEMES),
+  lastTab: whole(0, PAGES.length - 1),
+});
+export type Settings = InferType<typeof settingsSchema>;
+
+export const INITIAL_SETTINGS: Settings = {
+  timerSound: true,
+  timerNotify: true,
+  countdownTicks: true,
+  haptics: true,
+  keepAwake: true,
+  dailyLunar: false,
+  dailyLunarTimeMin: 7 * 60,
+  auspiciousAlerts: false,
+  weekStart: 1,
+  theme: "system",
+  lastTab: 0,
+};
+
+/** What belongs to this phone alone, and so stays out of a backup. */
+export const localSchema = object({
+  quickSeconds: whole(1, LIMITS.stepSeconds),
+  askedPermission: flag,
+});
+export type Local = InferType<typeof localSchema>;
+
+export const INITIAL_LOCAL: Local = {
+  quickSeconds: 5 * 60,
+  askedPermission: false,
+};

@@ -1,0 +1,38 @@
+import type { SavedEvent } from "./event";
+import type { Preset, Step } from "./flow";
+import type { Run } from "./run";
+import {
+  INITIAL_LOCAL,
+  INITIAL_SETTINGS,
+  type Local,
+  type Settings,
+} from "./settings";
+import { IDLE_WATCH, type Watch } from "./watch";
+
+export const FORMAT_VERSION = 1;
+
+/** What a backup holds. */
+export interface UserData {
+  presets: Preset[];
+  steps: Step[];
+  events: SavedEvent[];
+  settings: Settings;
+}
+
+/** Every stored record, under its storage key. */
+export interface Stored extends UserData {
+  run: Run | null;
+  stopwatch: Watch;
+  local: Local;
+}
+export type RecordKey = keyof Stored;
+
+export const NOTHING_STORED: Stored = {
+  presets: [],
+  steps: [],
+  events: [],
+  settings: INITIAL_SETTINGS,
+  run: null,
+  stopwatch: IDLE_WATCH,
+  local: INITIAL_LOCAL,
+};
