@@ -1,0 +1,103 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
+
+import { type OfferedIcon, PALETTE } from "../palette";
+import { corner, space, TOUCH, useAppTheme } from "../theme";
+import { Emblem } from "./Emblem";
+
+interface Props {
+  icons: readonly OfferedIcon[];
+  icon: string;
+  color: string;
+  onChange: (look: { icon: string } | { color: string }) => void;
+}
+
+interface GroupProps {
+  title: string;
+  options: {
+    label: string;
+    chosen: boolean;
+    choose: () => void;
+    picture: ReactNode;
+  }[];
+}
+
+function Group({ title, options }: GroupProps) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.group}>
+      <Text variant="labelLarge" style={{ color: colors.onSurfaceVariant }}>
+        {title}
+      </Text>
+      <View role="radiogroup" aria-label={title} style={styles.options}>
+        {options.map(({ label, chosen, choose, picture }) => (
+          <TouchableRipple
+            key={label}
+            borderless
+            role="radio"
+            aria-label={label}
+            aria-checked={chosen}
+            onPress={choose}
+            style={styles.option}
+          >
+            {picture}
+          </TouchableRipple>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Chooses the icon and the colour of a preset or an event. */
+export function LookChoice({ icons, icon, color, onChange }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const names = Object.keys(PALETTE) as (keyof typeof PALETTE)[];
+  return (
+    <>
+      <Group
+        title={t("common.icon")}
+        options={icons.map((name) => ({
+          label: t(`common.icons.${name}`),
+          chosen: name === icon,
+          choose: () => onChange({ icon: name }),
+          picture:
+            name === icon ? (
+              <Emblem icon={name} color={color} />
+            ) : (
+              <Icon source={name} size={24} color={colors.onSurfaceVariant} />
+            ),
+        }))}
+      />
+      <Group
+        title={t("common.color")}
+        options={names.map((name) => ({
+          label: t(`common.colors.${name}`),
+          chosen: PALETTE[name] === color,
+          choose: () => onChange({ color: PALETTE[name] }),
+          picture:
+            PALETTE[name] === color ? (
+              <Emblem icon="check" color={color} />
+            ) : (
+              <View style={[styles.dot, { backgroundColor: PALETTE[name] }]} />
+            ),
+        }))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.xs },
+  options: { flexDirection: "row", flexWrap: "wrap" },
+  option: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.full,
+  },
+  dot: { width: 30, height: 30, borderRadius: corner.full },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+
+import { CONTENT_WIDTH, space } from "../theme";
+
+interface Props {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** For any scroller with fields. iOS then scrolls the focused one into view. */
+export const KEYBOARD_PROPS = {
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardShouldPersistTaps: "handled",
+  keyboardDismissMode: Platform.OS === "ios" ? "interactive" : "none",
+} satisfies ScrollViewProps;
+
+/**
+ * Drawn edge to edge, Android does not shrink the window for the keyboard.
+ * Once this shrinks a scroller, it brings the focused field into view itself.
+ */
+export function AboveKeyboard({ children }: Props) {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === "android"}
+      style={styles.fill}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen's scrolling column, padded, centred and clear of the keyboard. */
+export function ScrollBody({ style, children }: Props) {
+  return (
+    <AboveKeyboard>
+      <ScrollView
+        {...KEYBOARD_PROPS}
+        contentContainerStyle={[columnStyle, style]}
+      >
+        {children}
+      </ScrollView>
+    </AboveKeyboard>
+  );
+}
+
+export const columnStyle: ViewStyle = {
+  width: "100%",
+  maxWidth: CONTENT_WIDTH,
+  alignSelf: "center",
+  padding: space.lg,
+  gap: space.lg,
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

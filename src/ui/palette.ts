@@ -1,0 +1,53 @@
+/** The colours offered for presets and events. White reads on each. */
+export const PALETTE = {
+  indigo: "#4F4FB5",
+  red: "#C2362B",
+  orange: "#B45309",
+  green: "#2E7D32",
+  teal: "#0B7563",
+  blue: "#2B5FC7",
+  purple: "#8440B8",
+  pink: "#B8336F",
+} as const;
+
+/** A backup may hold any text as a colour. */
+export function drawableColor(color: string) {
+  return /^#[0-9a-f]{6}$/i.test(color) ? color : PALETTE.indigo;
+}
+
+/** Black or white, whichever reads on a `#RRGGBB` colour. */
+export function inkOn(color: string) {
+  const [red, green, blue] = [1, 3, 5].map((at) =>
+    parseInt(color.slice(at, at + 2), 16),
+  );
+  return red * 0.3 + green * 0.59 + blue * 0.11 > 150 ? "#000000" : "#FFFFFF";
+}
+
+export const PRESET_ICONS = [
+  "timer-outline",
+  "dumbbell",
+  "run",
+  "bike",
+  "meditation",
+  "book-open-variant",
+  "laptop",
+  "pot-steam",
+  "coffee",
+  "music",
+] as const;
+
+export const EVENT_ICONS = [
+  "calendar-star",
+  "cake-variant",
+  "candle",
+  "heart",
+  "home",
+  "account-group",
+  "briefcase",
+  "airplane",
+  "gift",
+  "flower",
+] as const;
+
+export type OfferedIcon =
+  (typeof PRESET_ICONS)[number] | (typeof EVENT_ICONS)[number];
