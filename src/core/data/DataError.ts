@@ -1,0 +1,34 @@
+import type { ValidationError } from "yup";
+
+/** Which record is at fault. `number` counts from 1. */
+export interface Culprit {
+  kind: "preset" | "step" | "event" | "settings";
+  number?: number;
+  name?: string;
+  /** For a step: its preset's name, where the preset is known. */
+  preset?: string;
+}
+
+export type DataFault =
+  | "notJson"
+  | "foreign"
+  | "newer"
+  | "repeatedId"
+  | "orphanStep"
+  | "noSteps"
+  | "nothingPlays"
+  | "tooManySteps"
+  | "tooManyPresets"
+  | "tooManyEvents"
+  | "impossible"
+  | "outOfRange";
+
+/** Why stored or imported data cannot be used. */
+export class DataError extends Error {
+  constructor(
+    readonly fault: DataFault | ValidationError,
+    readonly culprit?: Culprit,
+  ) {
+    super(typeof fault === "string" ? fault : fault.message);
+  }
+}

@@ -1,0 +1,139 @@
+import { type AnyObjectSchema, ValidationError } from "yup";
+
+import { eventSchema, type SavedEvent } from "../../models/event";
+import { presetSchema, stepSchema } from "../../models/flow";
+import { LIMITS } from "../../models/limits";
+import { runSchema } from "../../models/run";
+import { localSchema, settingsSchema } from "../../models/settings";
+import type { Stored } from "../../models/stored";
+import { watchSchema } from "../../models/watch";
+import { dateProblem } from "../events";
+import { firstSlot } from "../run";
+import { type Culprit, DataError } from "./DataError";
+import { type Library, routinesOf } from "./routines";
+
+/** Records never change in place, so one that passed once need not be rechecked. */
+const passed = new WeakSet<object>();
+
+function checkShape(
+  schema: AnyObjectSchema,
+  record: object,
+  culprit?: () => Culprit,
+) {
+  if (passed.has(record)) {
+    return;
+  }
+  try {
+    schema.validateSync(record ?? null, { strict: true });
+  } catch (error) {
+    throw ValidationError.isError(error)
+      ? new DataError(error, culprit?.())
+      : error;
+  }
+  passed.add(record);
+}
+
+function checkList<T extends { id: string }>(
+  schema: AnyObjectSchema,
+  list: T[],
+  culprit: (index: number) => Culprit,
+) {
+  if (!Array.isArray(list)) {
+    throw new DataError("foreign");
+  }
+  const ids = new Set<string>();
+  list.forEach((record, index) => {
+    checkShape(schema, record, () => culprit(index));
+    if (ids.has(record.id)) {
+      throw new DataError("repeatedId", culprit(index));
+    }
+    ids.add(record.id);
+  });
+  return ids;
+}
+
+function named(kind: Culprit["kind"], index: number, name: unknown): Culprit {
+  return {
+    kind,
+    number: index + 1,
+    name: typeof name === "string" && name !== "" ? name : undefined,
+  };
+}
+
+function stepCulprit({ presets, steps }: Library, index: number): Culprit {
+  const owner = presets.find(({ id }) => id === steps[index]?.presetId);
+  const before = owner
+    ? steps.slice(0, index).filter((step) => step.presetId === owner.id).length
+    : index;
+  return { ...named("step", before, steps[index]?.name), preset: owner?.name };
+}
+
+function checkLibrary(library: Library) {
+  const { presets, steps } = library;
+  const presetAt = (index: number) =>
+    named("preset", index, presets[index]?.name);
+  const stepAt = (index: number) => stepCulprit(library, index);
+  if (presets?.length > LIMITS.presets) {
+    throw new DataError("tooManyPresets");
+  }
+  const presetIds = checkList(presetSchema, presets, presetAt);
+  checkList(stepSchema, steps, stepAt);
+  const orphan = steps.findIndex((step) => !presetIds.has(step.presetId));
+  if (orphan >= 0) {
+    throw new DataError("orphanStep", stepAt(orphan));
+  }
+  routinesOf(library).forEach((routine, index) => {
+    const count = routine.steps.length;
+    if (count > LIMITS.stepsPerPreset) {
+      throw new DataError("tooManySteps", presetAt(index));
+    }
+    if (!firstSlot(routine)) {
+      throw new DataError(count ? "nothingPlays" : "noSteps", presetAt(index));
+    }
+  });
+}
+
+function checkEvents(events: SavedEvent[]) {
+  const eventAt = (index: number) =>
+    named("event", index, events[index]?.title);
+  if (events?.length > LIMITS.events) {
+    throw new DataError("tooManyEvents");
+  }
+  checkList(eventSchema, events, eventAt);
+  events.forEach((event, index) => {
+    const problem = dateProblem(event);
+    if (problem) {
+      throw new DataError(problem, eventAt(index));
+    }
+  });
+}
+
+/**
+ * Throws a DataError unless every record given is sound. It trusts no type:
+ * the same check guards reads, writes and imports.
+ */
+export function checkRecords(records: Partial<Stored>) {
+  const { presets, steps, events, settings, run, stopwatch, local } =
+    records as Stored;
+  if ("presets" in records || "steps" in records) {
+    checkLibrary({ presets, steps });
+  }
+  if ("events" in records) {
+    checkEvents(events);
+  }
+  if ("settings" in records) {
+    checkShape(settingsSchema, settings, () => ({ kind: "settings" }));
+  }
+  if ("run" in records && run !== null) {
+    checkShape(runSchema, run);
+    if (!firstSlot(run.flow)) {
+      throw new DataError("nothingPlays");
+    }
+  }
+  if ("stopwatch" in records) {
+    checkShape(watchSchema, stopwatch);
+  }
+  if ("local" in records) {
+    checkShape(localSchema, local);
+  }
+}

@@ -1,0 +1,4 @@
+export * from "./backup";
+export * from "./DataError";
+export * from "./records";
+export * from "./routines";

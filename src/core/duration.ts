@@ -1,0 +1,29 @@
+export function twoDigits(value: number): string {
+  return String(value).padStart(2, "0");
+}
+
+export function splitSeconds(total: number) {
+  return {
+    hours: Math.floor(total / 3600),
+    minutes: Math.floor(total / 60) % 60,
+    seconds: total % 60,
+  };
+}
+
+/** 0:20, 5:20 or 2:10:00. */
+export function clockText(totalSeconds: number): string {
+  const { hours, minutes, seconds } = splitSeconds(totalSeconds);
+  const lead = hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes;
+  return `${lead}:${twoDigits(seconds)}`;
+}
+
+/** A stopwatch cuts to hundredths; it never rounds up. */
+export function hundredthsOf(ms: number): number {
+  return Math.floor(ms / 10);
+}
+
+/** 00:01.04, or 1:01:00.00 once there are hours. */
+export function watchText(hundredths: number): string {
+  const whole = clockText(Math.floor(hundredths / 100)).padStart(5, "0");
+  return `${whole}.${twoDigits(hundredths % 100)}`;
+}

@@ -1,0 +1,12 @@
+import type { TFunction } from "i18next";
+
+import type { Notice } from "../../models/notice";
+
+/** Makes the last notice of a series that goes on say how to get the rest. */
+export function cutShort(series: Notice[], t: TFunction): Notice[] {
+  return series.map((notice, index) =>
+    index === series.length - 1
+      ? { ...notice, body: `${notice.body}\n${t("notices.more")}` }
+      : notice,
+  );
+}

@@ -1,0 +1,7 @@
+export * from "./cues";
+export * from "./quick";
+export * from "./slots";
+export * from "./strip";
+export * from "./transitions";
+export * from "./view";
+export * from "./wording";
