@@ -1,0 +1,67 @@
+import { startRuntime } from "../../src/app/runtime";
+import { memoryPhone } from "./memoryDevices";
+
+/** Noon on Wednesday 6 January 2027, in the machine's zone. */
+export const START = new Date(2027, 0, 6, 12).getTime();
+
+let stopAll = [];
+
+afterEach(() => {
+  stopAll.forEach((stop) => stop());
+  stopAll = [];
+  jest.clearAllTimers();
+});
+
+/** Moves the fake clock, running all that comes due. */
+export function elapse(ms = 0) {
+  return jest.advanceTimersByTimeAsync(ms);
+}
+
+/**
+ * The app without its screens, on an in-memory phone and a fake clock. Options
+ * are `now` and those of `memoryPhone`.
+ */
+export async function bootRuntime({ now = START, ...options } = {}) {
+  jest.useFakeTimers({ now, doNotFake: ["nextTick", "queueMicrotask"] });
+  const phone = memoryPhone(options);
+  const app = {
+    phone,
+    runtime: undefined,
+    get: (atom) => app.runtime.store.get(atom),
+    /** Runs an action and lets all that follows from it settle. */
+    async set(atom, ...args) {
+      const result = app.runtime.store.set(atom, ...args);
+      await elapse();
+      return result;
+    },
+    async lock() {
+      phone.setForeground(false);
+      await elapse();
+    },
+    async unlock() {
+      phone.setForeground(true);
+      await elapse();
+    },
+    /** Ends the process with no warning. */
+    kill() {
+      app.runtime?.stop();
+      app.runtime = undefined;
+      phone.notices.forget();
+      phone.foreground = false;
+      phone.awake = false;
+    },
+    /** Opens the app, starting its process if there is none. */
+    async open() {
+      phone.setForeground(true);
+      phone.wake();
+      await app.runtime.ready;
+      await elapse();
+    },
+  };
+  phone.wake = () => {
+    app.runtime ??= startRuntime(phone);
+  };
+  stopAll.push(app.kill);
+  await app.open();
+  return app;
+}

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="/icon.svg" />
+    <title>Timer Lunar Calendar</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#e4e1f3, #0b0b0f);
+      }
+      #root {
+        display: flex;
+        margin: auto;
+        overflow: hidden;
+      }
+      /* On a desk, keep to a phone's width. A phone on its side keeps its own. */
+      @media (min-width: 600px) and (min-height: 520px) {
+        #root {
+          max-width: 430px;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="/index.web.js"></script>
+  </body>
+</html>

@@ -1,0 +1,16 @@
+/* global document, FontFace */
+import iconFont from "@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf";
+import { AppRegistry } from "react-native";
+
+import { register } from "./src/app/register";
+import { i18n } from "./src/ui/i18n";
+
+const icons = new FontFace("MaterialDesignIcons", `url(${iconFont})`, {
+  display: "block",
+});
+document.fonts.add(icons);
+icons.load();
+
+const name = register();
+document.documentElement.lang = i18n.language;
+AppRegistry.runApplication(name, { rootTag: document.getElementById("root") });

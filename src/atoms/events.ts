@@ -1,0 +1,53 @@
+import { atom } from "jotai/vanilla";
+
+import type { SavedEvent } from "../models/event";
+import { LIMITS } from "../models/limits";
+import { refuseAtom } from "./feedback";
+import { replanAtom } from "./notices";
+import { askPermissionAtom } from "./permission";
+import { records } from "./records";
+import { vibrateAtom } from "./senses";
+import { commitAtom } from "./writing";
+
+export const eventsAtom = atom((get) => get(records.events));
+
+/** Whether another event fits. If not, it says so. */
+export const roomForEventAtom = atom(null, (get, set) => {
+  const fits = get(records.events).length < LIMITS.events;
+  if (!fits) {
+    set(refuseAtom, "events");
+  }
+  return fits;
+});
+
+/**
+ * Adds the event, or replaces the one with its id. False if the write or a
+ * notice was refused: a toast has said why, and the form should stay open.
+ */
+export const saveEventAtom = atom(null, async (get, set, event: SavedEvent) => {
+  const saved = await set(commitAtom, () => {
+    const events = get(records.events);
+    if (events.some(({ id }) => id === event.id)) {
+      return {
+        events: events.map((old) => (old.id === event.id ? event : old)),
+      };
+    }
+    return set(roomForEventAtom) ? { events: [...events, event] } : undefined;
+  });
+  if (!saved) {
+    return false;
+  }
+  set(vibrateAtom, "tap");
+  const alerted = event.important && get(records.settings).auspiciousAlerts;
+  if (event.reminderDays.length > 0 || alerted) {
+    void set(askPermissionAtom);
+  }
+  return set(replanAtom);
+});
+
+/** False if the write was refused. The event's notices go with it. */
+export const deleteEventAtom = atom(null, (get, set, id: string) =>
+  set(commitAtom, () => ({
+    events: get(records.events).filter((event) => event.id !== id),
+  })),
+);

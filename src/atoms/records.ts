@@ -1,0 +1,28 @@
+import { atom, type PrimitiveAtom, type Setter } from "jotai/vanilla";
+
+import { NOTHING_STORED, type RecordKey, type Stored } from "../models/stored";
+
+/** The live value of each stored record. Only actions set them. */
+export const records: { [K in RecordKey]: PrimitiveAtom<Stored[K]> } = {
+  presets: atom(NOTHING_STORED.presets),
+  steps: atom(NOTHING_STORED.steps),
+  events: atom(NOTHING_STORED.events),
+  settings: atom(NOTHING_STORED.settings),
+  run: atom(NOTHING_STORED.run),
+  stopwatch: atom(NOTHING_STORED.stopwatch),
+  local: atom(NOTHING_STORED.local),
+};
+
+function setRecord<K extends RecordKey>(set: Setter, key: K, value: Stored[K]) {
+  set(records[key], value);
+}
+
+/** Sets several records as one change. */
+export const adoptAtom = atom(null, (_get, set, changes: Partial<Stored>) => {
+  for (const key of Object.keys(changes) as RecordKey[]) {
+    setRecord(set, key, (changes as Stored)[key]);
+  }
+});
+
+/** Records that could not be read nor set aside, and so must not be written. */
+export const lockedKeysAtom = atom<RecordKey[]>([]);

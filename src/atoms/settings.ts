@@ -1,0 +1,39 @@
+import { atom } from "jotai/vanilla";
+
+import type { Local, Settings } from "../models/settings";
+import { records } from "./records";
+import { persistAtom } from "./writing";
+
+export const preferencesAtom = atom((get) => get(records.settings));
+
+/** One setting, so that a change to another re-renders nothing. */
+export const weekStartAtom = atom((get) => get(records.settings).weekStart);
+export const themeChoiceAtom = atom((get) => get(records.settings).theme);
+
+function differs<T extends object>(current: T, changes: Partial<T>) {
+  return (Object.keys(changes) as (keyof T)[]).some(
+    (key) => current[key] !== changes[key],
+  );
+}
+
+export const changeSettingsAtom = atom(
+  null,
+  (get, set, changes: Partial<Settings>) => {
+    const current = get(records.settings);
+    if (differs(current, changes)) {
+      set(records.settings, { ...current, ...changes });
+      set(persistAtom, "settings");
+    }
+  },
+);
+
+export const changeLocalAtom = atom(
+  null,
+  (get, set, changes: Partial<Local>) => {
+    const current = get(records.local);
+    if (differs(current, changes)) {
+      set(records.local, { ...current, ...changes });
+      set(persistAtom, "local");
+    }
+  },
+);

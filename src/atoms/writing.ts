@@ -1,0 +1,90 @@
+import { atom, type Getter, type Setter } from "jotai/vanilla";
+
+import { encodeRecords } from "../core/data";
+import { LIMITS } from "../models/limits";
+import type { RecordKey, Stored } from "../models/stored";
+import { i18n } from "../ui/i18n";
+import { devicesAtom } from "./devices";
+import { toastAtom } from "./feedback";
+import { perStore } from "./perStore";
+import { adoptAtom, lockedKeysAtom, records } from "./records";
+
+const queueAtom = perStore(() => ({
+  tail: Promise.resolve(true),
+  unsaved: new Set<RecordKey>(),
+}));
+
+function inTurn(get: Getter, job: () => Promise<boolean>) {
+  const queue = get(queueAtom);
+  queue.tail = queue.tail.then(job, job);
+  return queue.tail;
+}
+
+function isTooLarge(text: string) {
+  // No character takes more than three bytes for each of its UTF-16 units.
+  return (
+    text.length * 3 > LIMITS.recordBytes &&
+    new TextEncoder().encode(text).length > LIMITS.recordBytes
+  );
+}
+
+/** Writes the records in one transaction, or says why not. */
+async function write(get: Getter, set: Setter, changes: Partial<Stored>) {
+  function refuse(reason: "locked" | "tooLarge", key: RecordKey) {
+    const record = i18n.t(`common.record.${key}`);
+    set(toastAtom, { text: i18n.t(`common.storage.${reason}`, { record }) });
+    return false;
+  }
+
+  const keys = Object.keys(changes) as RecordKey[];
+  const locked = keys.find((key) => get(lockedKeysAtom).includes(key));
+  if (locked) {
+    return refuse("locked", locked);
+  }
+  try {
+    const texts = encodeRecords(changes);
+    const tooLarge = keys.find((key) => isTooLarge(texts[key]));
+    if (tooLarge) {
+      return refuse("tooLarge", tooLarge);
+    }
+    await get(devicesAtom).storage.write(texts);
+    return true;
+  } catch {
+    set(toastAtom, { text: i18n.t("common.storage.failed") });
+    return false;
+  }
+}
+
+/**
+ * For what users create: it shows only once it is stored. `change` runs when
+ * earlier writes have ended, and may give undefined to write nothing.
+ */
+export const commitAtom = atom(
+  null,
+  (get, set, change: () => Partial<Stored> | undefined) =>
+    inTurn(get, async () => {
+      const changes = change();
+      if (!changes || !(await write(get, set, changes))) {
+        return false;
+      }
+      set(adoptAtom, changes);
+      return true;
+    }),
+);
+
+/** For what must respond at once: stores the record's latest value, in turn. */
+export const persistAtom = atom(
+  null,
+  (get, set, key: "run" | "stopwatch" | "settings" | "local") => {
+    const { unsaved } = get(queueAtom);
+    unsaved.add(key);
+    void inTurn(get, async () =>
+      unsaved.delete(key)
+        ? write(get, set, { [key]: get<unknown>(records[key]) })
+        : true,
+    );
+  },
+);
+
+/** Settles when every write asked for so far has ended. */
+export const writesDoneAtom = atom(null, (get) => get(queueAtom).tail);

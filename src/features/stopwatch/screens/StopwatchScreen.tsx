@@ -1,0 +1,3 @@
+export function StopwatchScreen() {
+  return null;
+}

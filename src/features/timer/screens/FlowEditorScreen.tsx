@@ -1,0 +1,3 @@
+export function FlowEditorScreen() {
+  return null;
+}

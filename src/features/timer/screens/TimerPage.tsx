@@ -1,0 +1,3 @@
+export function TimerPage() {
+  return null;
+}

@@ -1,0 +1,74 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useStore } from "jotai";
+import { useMemo, useState } from "react";
+
+import { runAtom } from "../atoms/run";
+import { ConverterScreen } from "../features/calendar/screens/ConverterScreen";
+import { DayDetailScreen } from "../features/calendar/screens/DayDetailScreen";
+import { EventEditorScreen } from "../features/calendar/screens/EventEditorScreen";
+import { StopwatchScreen } from "../features/stopwatch/screens/StopwatchScreen";
+import { FlowEditorScreen } from "../features/timer/screens/FlowEditorScreen";
+import { RunScreen } from "../features/timer/screens/RunScreen";
+import type { StackRoutes } from "../models/routes";
+import { useAppTheme } from "../ui/theme";
+import { Shell } from "./Shell";
+import { useNoticeTaps } from "./useNoticeTaps";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const NO_TITLE = { enabled: false };
+
+export function AppStack() {
+  const { dark, colors } = useAppTheme();
+  const store = useStore();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const onReady = useNoticeTaps(navigation);
+
+  // A run that ended or began to wait while the app was closed needs its user.
+  const [initialState] = useState(() => {
+    const status = store.get(runAtom)?.status;
+    return status === "finished" || status === "waiting"
+      ? { routes: [{ name: "Shell" }, { name: "Run" }] }
+      : undefined;
+  });
+
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    const { primary, background } = colors;
+    return { ...base, colors: { ...base.colors, primary, background } };
+  }, [dark, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      initialState={initialState}
+      documentTitle={NO_TITLE}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Shell" component={Shell} />
+        <Stack.Screen name="Run" getComponent={() => RunScreen} />
+        <Stack.Screen
+          name="FlowEditor"
+          getComponent={() => FlowEditorScreen}
+          // Steps are swiped and dragged here, which must never mean Back.
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="Stopwatch" getComponent={() => StopwatchScreen} />
+        <Stack.Screen name="DayDetail" getComponent={() => DayDetailScreen} />
+        <Stack.Screen name="Converter" getComponent={() => ConverterScreen} />
+        <Stack.Screen
+          name="EventEditor"
+          getComponent={() => EventEditorScreen}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,128 @@
+import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { createNavigatorFactory } from "@react-navigation/native";
+import { useSetAtom, useStore } from "jotai";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { changeSettingsAtom, preferencesAtom } from "../atoms/settings";
+import { AlmanacPage } from "../features/almanac/screens/AlmanacPage";
+import { CalendarPage } from "../features/calendar/screens/CalendarPage";
+import { SettingsPage } from "../features/settings/screens/SettingsPage";
+import { RunBar } from "../features/timer/components/RunBar";
+import { TimerPage } from "../features/timer/screens/TimerPage";
+import { type PageName, PAGES } from "../models/routes";
+import { corner, useAppTheme } from "../ui/theme";
+import { PagerTabs } from "./PagerTabs";
+
+const Tabs = createNavigatorFactory(PagerTabs)();
+
+/** Functions, so that a page's code is first run when the page is built. */
+const SCREENS = {
+  timer: () => TimerPage,
+  calendar: () => CalendarPage,
+  almanac: () => AlmanacPage,
+  settings: () => SettingsPage,
+};
+
+const ICONS: Record<PageName, string> = {
+  timer: "timer",
+  calendar: "calendar-month",
+  almanac: "star-four-points",
+  settings: "cog",
+};
+
+const TAB_BAR_HEIGHT = 64;
+
+interface TabIconProps {
+  page: PageName;
+  focused: boolean;
+  color: string;
+}
+
+function TabIcon({ page, focused, color }: TabIconProps) {
+  const { colors } = useAppTheme();
+  const pill = focused && { backgroundColor: colors.secondaryContainer };
+  return (
+    <View style={[styles.pill, pill]}>
+      <Icon
+        source={focused ? ICONS[page] : `${ICONS[page]}-outline`}
+        size={24}
+        color={color}
+      />
+    </View>
+  );
+}
+
+function iconOf(page: PageName): BottomTabNavigationOptions["tabBarIcon"] {
+  return ({ focused, color }) => (
+    <TabIcon page={page} focused={focused} color={color} />
+  );
+}
+
+function runBarOn(index: number) {
+  return PAGES[index] !== "timer" && <RunBar />;
+}
+
+export function Shell() {
+  const { t } = useTranslation();
+  const { colors, fonts } = useAppTheme();
+  const { bottom } = useSafeAreaInsets();
+  const store = useStore();
+  const changeSettings = useSetAtom(changeSettingsAtom);
+  const [firstPage] = useState(() => PAGES[store.get(preferencesAtom).lastTab]);
+  const remember = useCallback(
+    (lastTab: number) => changeSettings({ lastTab }),
+    [changeSettings],
+  );
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstPage}
+      aboveTabBar={runBarOn}
+      onPageChange={remember}
+      screenOptions={{
+        tabBarActiveTintColor: colors.onSecondaryContainer,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: fonts.labelMedium,
+        tabBarIconStyle: styles.pill,
+        tabBarStyle: [
+          styles.bar,
+          {
+            height: TAB_BAR_HEIGHT + bottom,
+            backgroundColor: colors.elevation.level2,
+          },
+        ],
+      }}
+    >
+      {PAGES.map((page) => (
+        <Tabs.Screen
+          key={page}
+          name={page}
+          getComponent={SCREENS[page]}
+          options={{
+            title: t(`common.page.${page}`),
+            tabBarAccessibilityLabel: t(`common.page.${page}`),
+            tabBarIcon: iconOf(page),
+            tabBarButtonTestID: `tab-${page}`,
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 0, elevation: 0, paddingTop: 2 },
+  pill: {
+    width: 64,
+    height: 32,
+    borderRadius: corner.lg,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

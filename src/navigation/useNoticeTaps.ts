@@ -1,0 +1,39 @@
+import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
+import { useStore } from "jotai";
+import { useCallback, useEffect } from "react";
+
+import { devicesAtom } from "../atoms/devices";
+import { tappedTargetAtom } from "../atoms/notices";
+import { reportRefusalAtom } from "../atoms/permission";
+import { runAtom } from "../atoms/run";
+import type { StackRoutes } from "../models/routes";
+
+/** Opens what a tapped notice is about. Call the result once navigation is ready. */
+export function useNoticeTaps(
+  navigation: NavigationContainerRefWithCurrent<StackRoutes>,
+) {
+  const store = useStore();
+
+  const open = useCallback(() => {
+    const target = store.get(tappedTargetAtom);
+    if (!target || !navigation.isReady()) {
+      return;
+    }
+    store.set(tappedTargetAtom, null);
+    if (target !== "run") {
+      navigation.navigate("DayDetail", { date: target });
+    } else if (store.get(runAtom)) {
+      navigation.navigate("Run", undefined, { pop: true });
+    }
+  }, [store, navigation]);
+
+  useEffect(() => store.sub(tappedTargetAtom, open), [store, open]);
+
+  return useCallback(() => {
+    open();
+    store
+      .get(devicesAtom)
+      .notices.reportLaunchTap()
+      .catch(() => store.set(reportRefusalAtom));
+  }, [store, open]);
+}
