@@ -3,9 +3,9 @@ import {
   illuminationOf,
   isQuarter,
   phaseOf,
-  PHASES,
   termBranchOf,
 } from "../../../src/core/lunar";
+import { PHASES } from "../../../src/models/almanac";
 import { date, everyDay, readRows } from "../../fixtures/lunar";
 
 test("the quarter days of 2027 are the published ones, and no others", () => {

@@ -1,33 +1,12 @@
+import {
+  type Activity,
+  MAJOR_ACTIVITIES,
+  type MajorActivity,
+} from "../../models/almanac";
 import type { CivilDate } from "../../models/date";
 import { mod } from "../civil";
 import { termBranchOf } from "../lunar";
 import { dayBranchOf } from "./canChi";
-
-export const MAJOR_ACTIVITIES = [
-  "wedding",
-  "moving",
-  "construction",
-  "travel",
-  "contracts",
-] as const;
-export type MajorActivity = (typeof MAJOR_ACTIVITIES)[number];
-
-export type Activity =
-  | MajorActivity
-  | "cleaning"
-  | "digging"
-  | "disputes"
-  | "heights"
-  | "lending"
-  | "opening"
-  | "planting"
-  | "repairs"
-  | "resting"
-  | "saving"
-  | "study"
-  | "trading"
-  | "visiting"
-  | "worship";
 
 export interface Advice {
   good: Activity[];
@@ -97,24 +76,25 @@ const TRUC: Truc[] = [
   },
 ];
 
-const TABOOS: { name: string; days: number[]; bad: Activity[] }[] = [
+const TABOOS: { days: number[]; bad: Activity[] }[] = [
+  // Tam Nương
   {
-    name: "Tam Nương",
     days: [3, 7, 13, 18, 22, 27],
     bad: ["wedding", "construction", "travel"],
   },
-  { name: "Nguyệt Kỵ", days: [5, 14, 23], bad: [...MAJOR_ACTIVITIES] },
+  // Nguyệt Kỵ
+  { days: [5, 14, 23], bad: [...MAJOR_ACTIVITIES] },
 ];
 
 export function trucOf(date: CivilDate): Truc {
   return TRUC[mod(dayBranchOf(date) - termBranchOf(date), 12)];
 }
 
-export function tabooOf(lunarDay: number) {
+function tabooOf(lunarDay: number) {
   return TABOOS.find(({ days }) => days.includes(lunarDay));
 }
 
-export function isMajor(activity: Activity): activity is MajorActivity {
+function isMajor(activity: Activity): activity is MajorActivity {
   return MAJOR_ACTIVITIES.some((major) => major === activity);
 }
 
@@ -131,7 +111,7 @@ export function adviceFor(
       (activity) =>
         !taboo.includes(activity) && (hoangDao || !isMajor(activity)),
     ),
-    bad: [...taboo.filter((each) => !truc.bad.includes(each)), ...truc.bad],
+    bad: [...taboo, ...truc.bad.filter((each) => !taboo.includes(each))],
   };
 }
 

@@ -1,14 +1,10 @@
+import { BRANCHES } from "../../models/almanac";
 import type { CivilDate, LunarDate } from "../../models/date";
 import { julianDayOf } from "../civil";
 
 // prettier-ignore
 const STEMS = [
   "Giáp", "Ất", "Bính", "Đinh", "Mậu", "Kỷ", "Canh", "Tân", "Nhâm", "Quý",
-];
-// prettier-ignore
-export const BRANCHES = [
-  "Tý", "Sửu", "Dần", "Mão", "Thìn", "Tỵ",
-  "Ngọ", "Mùi", "Thân", "Dậu", "Tuất", "Hợi",
 ];
 
 function nameOf(stem: number, branch: number): string {
@@ -30,11 +26,6 @@ export function canChiOfMonth({ year, month, leap }: LunarDate): string {
 
 export function canChiOfYear(lunarYear: number): string {
   return nameOf(lunarYear + 6, lunarYear + 8);
-}
-
-/** The two clock hours that a branch names, in minutes of the day. */
-export function periodOf(branch: number): { from: number; to: number } {
-  return { from: ((2 * branch + 23) % 24) * 60, to: (2 * branch + 1) * 60 };
 }
 
 /** 0 in clash (xung), 2 in harmony (tam hợp or lục hợp), otherwise 1. */

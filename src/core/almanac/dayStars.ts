@@ -1,7 +1,8 @@
+import { BRANCHES } from "../../models/almanac";
 import type { CivilDate } from "../../models/date";
 import { mod } from "../civil";
 import { toLunar } from "../lunar";
-import { BRANCHES, dayBranchOf } from "./canChi";
+import { dayBranchOf } from "./canChi";
 
 /**
  * The places of the six good stars in the cycle of twelve: Thanh Long, Minh

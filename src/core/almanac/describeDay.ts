@@ -1,11 +1,7 @@
+import type { LunarDay, MajorActivity, Verdict } from "../../models/almanac";
 import type { CivilDate } from "../../models/date";
-import { illuminationOf, type MoonPhase, phaseOf, toLunar } from "../lunar";
-import {
-  type Activity,
-  adviceFor,
-  type MajorActivity,
-  starsFor,
-} from "./activities";
+import { illuminationOf, phaseOf, toLunar } from "../lunar";
+import { adviceFor, starsFor } from "./activities";
 import {
   animalScoresOf,
   canChiOfDay,
@@ -14,30 +10,6 @@ import {
   dayBranchOf,
 } from "./canChi";
 import { isHoangDao, luckyHoursOf } from "./dayStars";
-
-export interface LunarDay {
-  solar: CivilDate;
-  lunarDay: number;
-  lunarMonth: number;
-  lunarYear: number;
-  leap: boolean;
-  canChiDay: string;
-  canChiMonth: string;
-  canChiYear: string;
-  phase: MoonPhase;
-  /** 0 to 1, at noon UTC+7. */
-  illumination: number;
-  hoangDao: boolean;
-  goodActs: Activity[];
-  badActs: Activity[];
-  /** Six branch indexes, in order. */
-  luckyHours: number[];
-  /** By branch index: 0 in clash, 1 neutral, 2 in harmony. */
-  animalScores: number[];
-  fortuneStars: number;
-}
-
-export type Verdict = "good" | "neutral" | "avoid";
 
 /** Throws a RangeError for a date that `isSupported` refuses. */
 export function describeDay(solar: CivilDate): LunarDay {

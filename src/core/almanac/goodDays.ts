@@ -1,7 +1,7 @@
+import type { LunarDay, MajorActivity } from "../../models/almanac";
 import type { CivilDate } from "../../models/date";
 import { daysBetween, shiftDays } from "../civil";
-import type { MajorActivity } from "./activities";
-import { describeDay, type LunarDay, verdictOn } from "./describeDay";
+import { describeDay, verdictOn } from "./describeDay";
 
 export const MAX_SEARCH_DAYS = 90;
 

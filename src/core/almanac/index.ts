@@ -1,17 +1,6 @@
-export {
-  type Activity,
-  MAJOR_ACTIVITIES,
-  type MajorActivity,
-  tabooOf,
-  trucOf,
-} from "./activities";
-export { BRANCHES, canChiOfYear, periodOf } from "./canChi";
+export { trucOf } from "./activities";
+export { canChiOfYear } from "./canChi";
 export { isHoangDao } from "./dayStars";
-export {
-  describeDay,
-  type LunarDay,
-  type Verdict,
-  verdictOn,
-} from "./describeDay";
+export { describeDay, verdictOn } from "./describeDay";
 export { type Festival, festivalOf, isImportantDay } from "./festivals";
 export { findGoodDays, MAX_SEARCH_DAYS, searchProblem } from "./goodDays";

@@ -9,7 +9,12 @@ import {
 } from "../civil";
 import { isSupported } from "../lunar";
 import { addToDay, inDayOrder } from "./byDay";
-import { type EventDate, resolverFor } from "./occurrences";
+import {
+  type EventDate,
+  eventDateFault,
+  nextOccurrence,
+  resolverFor,
+} from "./occurrences";
 
 /** 09:00 on the phone's clock. */
 export const ALERT_TIME_MIN = 9 * 60;
@@ -39,8 +44,19 @@ export interface AlertOptions {
 }
 
 /** When the alert so many days before a date fires. */
-export function alertTime(date: CivilDate, daysBefore: number): number {
+function alertTime(date: CivilDate, daysBefore: number): number {
   return localInstant(shiftDays(date, -daysBefore), ALERT_TIME_MIN);
+}
+
+/** Whether the event has reminders, but none before it next falls. */
+export function remindersHavePassed(event: AlertSource, now: number): boolean {
+  if (event.reminderDays.length === 0 || eventDateFault(event)) {
+    return false;
+  }
+  const next = nextOccurrence(event, localDateOf(now));
+  return event.reminderDays.every(
+    (days) => !next || alertTime(next.date, days) <= now,
+  );
 }
 
 /**

@@ -1,7 +1,7 @@
 export {
   ALERT_TIME_MIN,
-  alertTime,
   type EventAlert,
+  remindersHavePassed,
   upcomingAlerts,
 } from "./alerts";
 export {

@@ -1,7 +1,7 @@
+import type { DateFault } from "../../models/almanac";
 import type { CivilDate } from "../../models/date";
 import { fromDayNumber, monthLength, toDayNumber } from "../civil";
 import {
-  type DateFault,
   dayFault,
   findMonth,
   FIRST_DAY,

@@ -1,13 +1,9 @@
+import type { DateFault } from "../../models/almanac";
 import type { CivilDate, LunarDate } from "../../models/date";
 import { fromDayNumber, monthLength } from "../civil";
 import { findMonth } from "./months";
 import { isSupported } from "./range";
 import { FIRST_LUNAR_YEAR, FIRST_YEAR, LAST_YEAR } from "./table";
-
-/** Why a date cannot be used, with what a message needs to say so. */
-export type DateFault =
-  | { cause: "outOfRange" | "noSuchMonth" | "noLeapMonth" }
-  | { cause: "noSuchDay"; length: number };
 
 function isWithin(value: number, first: number, last: number): boolean {
   return Number.isInteger(value) && value >= first && value <= last;

@@ -1,20 +1,8 @@
+import { type MoonPhase, PHASES } from "../../models/almanac";
 import type { CivilDate } from "../../models/date";
 import { julianDayOf, toDayNumber } from "../civil";
 import { monthHolding } from "./months";
 import { FIRST_YEAR, TERM_ROWS } from "./table";
-
-/** The four quarters are at the even places. */
-export const PHASES = [
-  "newMoon",
-  "waxingCrescent",
-  "firstQuarter",
-  "waxingGibbous",
-  "fullMoon",
-  "waningGibbous",
-  "lastQuarter",
-  "waningCrescent",
-] as const;
-export type MoonPhase = (typeof PHASES)[number];
 
 const J2000 = 2_451_545;
 const RADIANS = Math.PI / 180;
