@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { corner, space, useAppTheme } from "../../../ui/theme";
+
+interface Props {
+  title: string;
+  details: string[];
+  testID: string;
+}
+
+/** What a typed date comes to. A screen reader speaks it as it changes. */
+export function DateResult({ title, details, testID }: Props) {
+  const { colors } = useAppTheme();
+  const ink = { color: colors.onPrimaryContainer };
+  return (
+    <View
+      accessible
+      aria-live="polite"
+      style={[styles.box, { backgroundColor: colors.primaryContainer }]}
+      testID={testID}
+    >
+      <Text variant="titleMedium" style={ink}>
+        {title}
+      </Text>
+      {details.map((detail) => (
+        <Text key={detail} variant="bodyMedium" style={ink}>
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.xs, borderRadius: corner.md, padding: space.md },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+
+import type { SavedEvent } from "../../../models/event";
+import { Emblem } from "../../../ui/components/Emblem";
+import { lunarText, timeOfDayText } from "../../../ui/dates";
+import { corner, space, useAppTheme } from "../../../ui/theme";
+
+interface Props {
+  event: SavedEvent;
+  onEdit: (eventId: string) => void;
+  testID: string;
+  children?: ReactNode;
+}
+
+/** An event's look, title and kind, over whatever its list adds. */
+export function EventRow({ event, onEdit, testID, children }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const facts = [
+    t(`events.category.${event.category}`),
+    event.calendarKind === "lunar" &&
+      t("calendar.lunarDate", {
+        date: lunarText({ ...event, leap: event.isLeapMonth }),
+      }),
+    event.timeMin !== undefined && timeOfDayText(event.timeMin),
+  ];
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={() => onEdit(event.id)}
+      style={[styles.card, { backgroundColor: colors.elevation.level1 }]}
+      testID={testID}
+    >
+      <View style={styles.row}>
+        <Emblem icon={event.icon} color={event.color} />
+        <View style={styles.words}>
+          <Text variant="titleMedium">{event.title}</Text>
+          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+            {facts.filter(Boolean).join(" · ")}
+          </Text>
+          {children}
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: corner.md },
+  row: { flexDirection: "row", gap: space.md, padding: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Divider } from "react-native-paper";
+
+import { todayAtom } from "../../../atoms/clock";
+import { canChiOfYear } from "../../../core/almanac";
+import {
+  clampToRange,
+  hasLeapTwin,
+  lunarFault,
+  solarFault,
+  toLunar,
+  toSolar,
+} from "../../../core/lunar";
+import type { CivilDate, LunarDate } from "../../../models/date";
+import { DateFields } from "../../../ui/almanac/DateFields";
+import { readDate, typeDate } from "../../../ui/almanac/typedDate";
+import { Screen } from "../../../ui/components/Screen";
+import { ScrollBody } from "../../../ui/components/ScrollBody";
+import { Section } from "../../../ui/components/Section";
+import { fullLunarText, solarText } from "../../../ui/dates";
+import { DateResult } from "../components/DateResult";
+import { LeapSwitch } from "../components/LeapSwitch";
+
+interface Props<D> {
+  initial: D;
+}
+
+function SolarToLunar({ initial }: Props<CivilDate>) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(typeDate(initial));
+  const solar = readDate(typed);
+  const fault = solarFault(solar);
+  const lunar = fault ? undefined : toLunar(solar);
+  const title = t("calendar.converter.toLunar");
+  return (
+    <Section title={title}>
+      <DateFields
+        label={title}
+        value={typed}
+        onChange={setTyped}
+        fault={fault}
+        testID="convert-solar"
+      />
+      {lunar && (
+        <DateResult
+          title={t("calendar.lunarDate", { date: fullLunarText(lunar) })}
+          details={[t("calendar.yearOf", { name: canChiOfYear(lunar.year) })]}
+          testID="converted-lunar"
+        />
+      )}
+    </Section>
+  );
+}
+
+function LunarToSolar({ initial }: Props<LunarDate>) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(typeDate(initial));
+  const [wantsLeap, setWantsLeap] = useState(initial.leap);
+  const date = readDate(typed);
+  const canLeap = hasLeapTwin(date.year, date.month);
+  const lunar = { ...date, leap: canLeap && wantsLeap };
+  const fault = lunarFault(lunar);
+  const title = t("calendar.converter.toSolar");
+  return (
+    <Section title={title}>
+      <DateFields
+        label={title}
+        value={typed}
+        onChange={setTyped}
+        fault={fault}
+        testID="convert-lunar"
+      />
+      {!fault && (
+        <DateResult
+          title={solarText(toSolar(lunar))}
+          details={[]}
+          testID="converted-solar"
+        />
+      )}
+      <LeapSwitch
+        available={canLeap}
+        value={lunar.leap}
+        onChange={setWantsLeap}
+        testID="convert-leap"
+      />
+    </Section>
+  );
+}
+
+export function ConverterScreen() {
+  const { t } = useTranslation();
+  const today = clampToRange(useAtomValue(todayAtom));
+  return (
+    <Screen title={t("calendar.converter.title")}>
+      <ScrollBody>
+        <SolarToLunar initial={today} />
+        <Divider />
+        <LunarToSolar initial={toLunar(today)} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { describeDay, festivalOf } from "../../../core/almanac";
+import { clampToRange } from "../../../core/lunar";
+import type { StackRoutes } from "../../../models/routes";
+import { DayAdvice } from "../../../ui/almanac/DayAdvice";
+import { DayCard } from "../../../ui/almanac/DayCard";
+import { Tile, Tiles } from "../../../ui/almanac/Tile";
+import { Screen } from "../../../ui/components/Screen";
+import { ScrollBody } from "../../../ui/components/ScrollBody";
+import { Section } from "../../../ui/components/Section";
+import { solarText } from "../../../ui/dates";
+import { space } from "../../../ui/theme";
+import { DayEvents } from "../components/DayEvents";
+import { AnimalVerdicts, MajorVerdicts } from "../components/DayVerdicts";
+import { MoonGlyph } from "../components/MoonGlyph";
+
+type Props = NativeStackScreenProps<StackRoutes, "DayDetail">;
+
+export function DayDetailScreen({ route }: Props) {
+  const { t } = useTranslation();
+  const date = clampToRange(route.params.date);
+  const day = describeDay(date);
+  const festival = festivalOf(date);
+  const canChi = [
+    ["day", day.canChiDay],
+    ["month", day.canChiMonth],
+    ["year", day.canChiYear],
+  ] as const;
+
+  return (
+    <Screen title={t("calendar.detail.title")} testID="day-detail">
+      <ScrollBody>
+        <Text variant="titleMedium" role="heading" style={styles.solar}>
+          {solarText(date)}
+        </Text>
+        <DayCard
+          day={day}
+          festival={festival && t(`calendar.festival.${festival}`)}
+        >
+          <View style={styles.moon}>
+            <MoonGlyph phase={day.phase} size={24} />
+            <Text variant="bodyMedium" style={styles.phase}>
+              {t("calendar.detail.lit", {
+                phase: t(`calendar.phase.${day.phase}`),
+                percent: Math.round(day.illumination * 100),
+              })}
+            </Text>
+          </View>
+        </DayCard>
+        <DayEvents date={date} />
+        <Section title={t("calendar.detail.canChi")}>
+          <Tiles>
+            {canChi.map(([part, name]) => (
+              <Tile
+                key={part}
+                title={name}
+                detail={t(`calendar.${part}`)}
+                testID={`can-chi-${part}`}
+              />
+            ))}
+          </Tiles>
+        </Section>
+        <MajorVerdicts day={day} />
+        <DayAdvice day={day} />
+        <AnimalVerdicts day={day} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  solar: { textAlign: "center" },
+  moon: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    maxWidth: "100%",
+  },
+  phase: { flexShrink: 1 },
+});

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+
+import { type Activity, BRANCHES, type LunarDay } from "../../models/almanac";
+import { Section } from "../components/Section";
+import { periodText } from "../dates";
+import { space, useAppTheme } from "../theme";
+import { Tile, Tiles } from "./Tile";
+
+interface Props {
+  day: LunarDay;
+}
+
+interface ListProps {
+  kind: "do" | "avoid";
+  activities: Activity[];
+}
+
+function ActivityList({ kind, activities }: ListProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.list} testID={`advice-${kind}`}>
+      <Section title={t(`almanac.${kind}`)}>
+        {activities.map((activity) => (
+          <View key={activity} style={styles.item}>
+            <Icon
+              source={kind === "do" ? "check" : "close"}
+              size={20}
+              color={kind === "do" ? colors.success : colors.error}
+            />
+            <Text variant="bodyMedium" style={styles.name}>
+              {t(`almanac.activity.${activity}`)}
+            </Text>
+          </View>
+        ))}
+      </Section>
+    </View>
+  );
+}
+
+/** A day's lucky hours, and what to do and avoid. */
+export function DayAdvice({ day }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <>
+      <Section title={t("almanac.luckyHours")}>
+        <Tiles>
+          {day.luckyHours.map((branch) => (
+            <Tile
+              key={branch}
+              title={BRANCHES[branch]}
+              detail={periodText(branch)}
+              testID="lucky-hour"
+            />
+          ))}
+        </Tiles>
+      </Section>
+      <View style={styles.lists}>
+        <ActivityList kind="do" activities={day.goodActs} />
+        <ActivityList kind="avoid" activities={day.badActs} />
+      </View>
+      <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+        {t("almanac.tradition")}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lists: { flexDirection: "row", gap: space.sm },
+  list: { flex: 1 },
+  item: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  name: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import type { LunarDay } from "../../models/almanac";
+import { fullLunarText } from "../dates";
+import { corner, space, useAppTheme } from "../theme";
+import { Tag } from "./Tag";
+
+interface Props {
+  day: LunarDay;
+  /** The festival's name, if the day has one. */
+  festival?: string;
+  children?: ReactNode;
+}
+
+/** A day's lunar date and its hoàng đạo or hắc đạo label. */
+export function DayCard({ day, festival, children }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const date = fullLunarText({
+    day: day.lunarDay,
+    month: day.lunarMonth,
+    year: day.lunarYear,
+    leap: day.leap,
+  });
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.elevation.level2 }]}>
+      <Text variant="headlineSmall" style={styles.text}>
+        {t("calendar.lunarDate", { date })}
+      </Text>
+      {festival !== undefined && (
+        <Text
+          variant="titleMedium"
+          style={[styles.text, { color: colors.tertiary }]}
+        >
+          {festival}
+        </Text>
+      )}
+      <Tag tone={day.hoangDao ? "good" : "avoid"}>
+        {t(day.hoangDao ? "almanac.hoangDao" : "almanac.hacDao")}
+      </Tag>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: "center",
+    gap: space.sm,
+    borderRadius: corner.lg,
+    padding: space.lg,
+  },
+  text: { textAlign: "center" },
+});

@@ -1,0 +1,50 @@
+import { format } from "date-fns/format";
+import { enGB } from "date-fns/locale/en-GB";
+import { vi } from "date-fns/locale/vi";
+
+import type { CivilDate, LunarDate } from "../models/date";
+import { i18n } from "./i18n";
+
+type SolarStyle =
+  "full" | "medium" | "dayMonth" | "monthYear" | "month" | "weekdayShort";
+
+/** In the current language, whose file holds the date-fns pattern. */
+export function solarText(
+  { year, month, day }: CivilDate,
+  style: SolarStyle = "full",
+): string {
+  // Noon, because a clock change can skip a day's midnight.
+  return format(
+    new Date(year, month - 1, day, 12),
+    i18n.t(`calendar.pattern.${style}`),
+    { locale: i18n.language === "vi" ? vi : enGB },
+  );
+}
+
+/** Day/month, as lunar dates are written: "10/3", or "10/6 (leap)". */
+export function lunarText(date: Omit<LunarDate, "year">): string {
+  return withLeapMark(`${date.day}/${date.month}`, date.leap);
+}
+
+/** "10/3/2027", or "10/6/2025 (leap)". */
+export function fullLunarText({ day, month, year, leap }: LunarDate): string {
+  return withLeapMark(`${day}/${month}/${year}`, leap);
+}
+
+function withLeapMark(date: string, leap: boolean): string {
+  return leap ? i18n.t("calendar.leapDate", { date }) : date;
+}
+
+/** "09:05", from minutes after midnight. */
+export function timeOfDayText(minutes: number): string {
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map((part) => String(part).padStart(2, "0"))
+    .join(":");
+}
+
+/** The two clock hours that a branch names. Tý (0) begins the evening before. */
+export function periodText(branch: number): string {
+  return [(2 * branch + 23) % 24, 2 * branch + 1]
+    .map((hour) => timeOfDayText(hour * 60))
+    .join("–");
+}
