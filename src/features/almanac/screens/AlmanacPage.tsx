@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+
+import { describeDay, festivalOf } from "../../../core/almanac";
+import { shiftDays } from "../../../core/civil";
+import { isSupported } from "../../../core/lunar";
+import { useDayChoice } from "../../../hooks/useDayChoice";
+import { BarButton } from "../../../ui/almanac/BarButton";
+import { DayAdvice } from "../../../ui/almanac/DayAdvice";
+import { DayCard } from "../../../ui/almanac/DayCard";
+import { Stepper } from "../../../ui/almanac/Stepper";
+import { Screen } from "../../../ui/components/Screen";
+import { ScrollBody } from "../../../ui/components/ScrollBody";
+import { solarText } from "../../../ui/dates";
+import { space } from "../../../ui/theme";
+import { Fortune } from "../components/Fortune";
+import { GoodDayFinder } from "../components/GoodDayFinder";
+
+export function AlmanacPage() {
+  const { t } = useTranslation();
+  const { today, shown, show } = useDayChoice();
+  const day = describeDay(shown);
+  const festival = festivalOf(shown);
+
+  return (
+    <Screen
+      page
+      title={t("common.page.almanac")}
+      actions={
+        <BarButton onPress={() => show(today)} testID="almanac-today">
+          {t("calendar.today")}
+        </BarButton>
+      }
+    >
+      <ScrollBody>
+        <View style={styles.day}>
+          <Stepper
+            previousLabel={t("almanac.previousDay")}
+            nextLabel={t("almanac.nextDay")}
+            canStep={(by) => isSupported(shiftDays(shown, by))}
+            onStep={(by) => show(shiftDays(shown, by))}
+            testID="almanac"
+          >
+            <Text
+              variant="titleMedium"
+              aria-live="polite"
+              style={styles.date}
+              testID="almanac-date"
+            >
+              {solarText(shown, "medium")}
+            </Text>
+          </Stepper>
+          <DayCard
+            day={day}
+            festival={festival && t(`calendar.festival.${festival}`)}
+          >
+            <Fortune stars={day.fortuneStars} />
+          </DayCard>
+        </View>
+        <DayAdvice day={day} />
+        <Divider />
+        <GoodDayFinder today={today} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: space.xs, marginTop: -space.md },
+  date: { textAlign: "center" },
+});
