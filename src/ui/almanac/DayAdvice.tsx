@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
 import { type Activity, BRANCHES, type LunarDay } from "../../models/almanac";
@@ -20,8 +20,10 @@ interface ListProps {
 function ActivityList({ kind, activities }: ListProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // With large text the two lists no longer fit side by side, and stack.
+  const flexBasis = 130 * useWindowDimensions().fontScale;
   return (
-    <View style={styles.list} testID={`advice-${kind}`}>
+    <View style={[styles.list, { flexBasis }]} testID={`advice-${kind}`}>
       <Section title={t(`almanac.${kind}`)}>
         {activities.map((activity) => (
           <View key={activity} style={styles.item}>
@@ -70,8 +72,8 @@ export function DayAdvice({ day }: Props) {
 }
 
 const styles = StyleSheet.create({
-  lists: { flexDirection: "row", gap: space.sm },
-  list: { flex: 1 },
+  lists: { flexDirection: "row", flexWrap: "wrap", gap: space.lg },
+  list: { flexGrow: 1, flexShrink: 1 },
   item: { flexDirection: "row", alignItems: "center", gap: space.xs },
   name: { flex: 1 },
 });
