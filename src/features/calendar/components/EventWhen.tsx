@@ -38,13 +38,13 @@ export function EventWhen({ draft, today, onChange }: Props) {
         value={draft.calendarKind}
         options={KINDS.map((value) => ({
           value,
-          label: t(`events.editor.${value}`),
+          label: t(`calendar.${value}`),
           testID: `event-${value}`,
         }))}
         onChange={(kind) => onChange(inCalendar(draft, kind))}
       />
       <DateFields
-        label={t(`events.editor.${draft.calendarKind}`)}
+        label={t(`calendar.${draft.calendarKind}`)}
         value={draft.date}
         onChange={(date) => onChange({ date, dateTyped: true })}
         fault={fault}

@@ -33,11 +33,10 @@ function SolarToLunar({ initial }: Props<CivilDate>) {
   const solar = readDate(typed);
   const fault = solarFault(solar);
   const lunar = fault ? undefined : toLunar(solar);
-  const title = t("calendar.converter.toLunar");
   return (
-    <Section title={title}>
+    <Section title={t("calendar.converter.toLunar")}>
       <DateFields
-        label={title}
+        label={t("calendar.solar")}
         value={typed}
         onChange={setTyped}
         fault={fault}
@@ -62,11 +61,10 @@ function LunarToSolar({ initial }: Props<LunarDate>) {
   const canLeap = hasLeapTwin(date.year, date.month);
   const lunar = { ...date, leap: canLeap && wantsLeap };
   const fault = lunarFault(lunar);
-  const title = t("calendar.converter.toSolar");
   return (
-    <Section title={title}>
+    <Section title={t("calendar.converter.toSolar")}>
       <DateFields
-        label={title}
+        label={t("calendar.lunar")}
         value={typed}
         onChange={setTyped}
         fault={fault}
