@@ -1,13 +1,12 @@
 import { atom, type Getter, type Setter } from "jotai/vanilla";
 
-import { BACKSTOP_MS } from "../core/notices";
+import { BACKSTOP_MS, planNotices } from "../core/notices";
 import {
   applyControl,
   catchUp,
   checkpointRun,
   cueOf,
   headline,
-  isActive,
   joinFacts,
   msLeft,
   roundIfAny,
@@ -20,6 +19,7 @@ import type { Run, RunControl } from "../models/run";
 import { i18n } from "../ui/i18n";
 import { readClockAtom } from "./clock";
 import { devicesAtom, foregroundAtom } from "./devices";
+import { planInput } from "./notices";
 import { askPermissionAtom, noticesAllowedAtom } from "./permission";
 import { records } from "./records";
 import { hushAtom, playAtom, vibrateAtom } from "./senses";
@@ -162,4 +162,16 @@ export const checkpointRunAtom = atom(null, (get, set) => {
   }
 });
 
-export const runIsActiveAtom = atom((get) => isActive(get(records.run)));
+/**
+ * How many minutes of step notices fit if the phone is locked now. Undefined if
+ * all do, or if the system lets the app add more as they are delivered.
+ */
+export const lockedCueMinutesAtom = atom((get) => {
+  if (get(devicesAtom).notices.wakesOnDelivery || !get(noticesAllowedAtom)) {
+    return undefined;
+  }
+  const now = Date.now();
+  const locked = { ...planInput(get, now), foreground: false };
+  const { stepsCutAt } = planNotices(locked, i18n.t);
+  return stepsCutAt && Math.max(1, Math.floor((stepsCutAt - now) / 60_000));
+});

@@ -9,6 +9,7 @@ export const preferencesAtom = atom((get) => get(records.settings));
 /** One setting, so that a change to another re-renders nothing. */
 export const weekStartAtom = atom((get) => get(records.settings).weekStart);
 export const themeChoiceAtom = atom((get) => get(records.settings).theme);
+export const quickSecondsAtom = atom((get) => get(records.local).quickSeconds);
 
 function differs<T extends object>(current: T, changes: Partial<T>) {
   return (Object.keys(changes) as (keyof T)[]).some(

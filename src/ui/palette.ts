@@ -8,6 +8,8 @@ export const PALETTE = {
   blue: "#2B5FC7",
   purple: "#8440B8",
   pink: "#B8336F",
+  brown: "#795548",
+  grey: "#566270",
 } as const;
 
 /** A backup may hold any text as a colour. */
@@ -15,12 +17,12 @@ export function drawableColor(color: string) {
   return /^#[0-9a-f]{6}$/i.test(color) ? color : PALETTE.indigo;
 }
 
-/** Black or white, whichever reads on a `#RRGGBB` colour. */
-export function inkOn(color: string) {
+/** Whether black reads better than white on a `#RRGGBB` colour. */
+export function isPale(color: string) {
   const [red, green, blue] = [1, 3, 5].map((at) =>
     parseInt(color.slice(at, at + 2), 16),
   );
-  return red * 0.3 + green * 0.59 + blue * 0.11 > 150 ? "#000000" : "#FFFFFF";
+  return red * 0.3 + green * 0.59 + blue * 0.11 > 150;
 }
 
 export const PRESET_ICONS = [

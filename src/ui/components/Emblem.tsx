@@ -2,7 +2,7 @@ import glyphs from "@react-native-vector-icons/material-design-icons/glyphmaps/M
 import { StyleSheet, View } from "react-native";
 import { Icon } from "react-native-paper";
 
-import { drawableColor, inkOn } from "../palette";
+import { drawableColor, isPale } from "../palette";
 import { corner } from "../theme";
 
 interface Props {
@@ -26,7 +26,7 @@ export function Emblem({ icon, color, size = 40 }: Props) {
       <Icon
         source={Object.hasOwn(glyphs, icon) ? icon : "star"}
         size={size * 0.6}
-        color={inkOn(fill)}
+        color={isPale(fill) ? "#000000" : "#FFFFFF"}
       />
     </View>
   );

@@ -10,10 +10,12 @@ interface Props extends Omit<TextInputProps, "error" | "label" | "style"> {
   error?: string | boolean;
   /** Whole numbers: a digit keypad, and typing replaces the value. */
   numeric?: boolean;
+  /** The colour behind the field, where that is not the screen's. */
+  ground?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Field({ error, numeric, style, ...input }: Props) {
+export function Field({ error, numeric, ground, style, ...input }: Props) {
   return (
     <View style={[styles.field, style]}>
       <TextInput
@@ -23,6 +25,7 @@ export function Field({ error, numeric, style, ...input }: Props) {
         selectTextOnFocus={numeric}
         returnKeyType={input.multiline ? "default" : "done"}
         error={Boolean(error)}
+        style={ground !== undefined && { backgroundColor: ground }}
         outlineStyle={styles.outline}
         {...input}
       />

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   group: { gap: space.xs },
   options: { flexDirection: "row", flexWrap: "wrap" },
   option: {
-    width: TOUCH,
+    width: "20%",
     height: TOUCH,
     alignItems: "center",
     justifyContent: "center",

@@ -53,12 +53,15 @@ export function ScrollBody({ style, children }: Props) {
   );
 }
 
-export const columnStyle: ViewStyle = {
-  width: "100%",
-  maxWidth: CONTENT_WIDTH,
-  alignSelf: "center",
-  padding: space.lg,
-  gap: space.lg,
-};
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    width: "100%",
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: "center",
+    padding: space.lg,
+    gap: space.lg,
+  },
+});
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+export const columnStyle = styles.column;

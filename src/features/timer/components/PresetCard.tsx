@@ -1,0 +1,97 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+
+import { clockText } from "../../../core/duration";
+import { joinFacts, tallyOf } from "../../../core/run";
+import type { Routine } from "../../../models/flow";
+import { Emblem } from "../../../ui/components/Emblem";
+import { IconAction } from "../../../ui/components/IconAction";
+import {
+  corner,
+  space,
+  tabular,
+  unselectable,
+  useAppTheme,
+} from "../../../ui/theme";
+
+interface Props {
+  routine: Routine;
+  onStart: (routine: Routine, presetId: string) => void;
+  onMenu: (routine: Routine) => void;
+}
+
+export const PresetCard = memo(function PresetCardView({
+  routine,
+  onStart,
+  onMenu,
+}: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { id, name, icon, color, repeatCount, steps } = routine;
+  const total = clockText(tallyOf(routine).seconds);
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.elevation.level1 }]}>
+      <TouchableRipple
+        role="button"
+        aria-label={t("timer.presets.start", { name, total })}
+        onPress={() => void onStart(routine, id)}
+        onLongPress={() => onMenu(routine)}
+        style={styles.main}
+        testID="preset"
+      >
+        <>
+          <Emblem icon={icon} color={color} />
+          <View style={styles.words}>
+            <Text variant="titleMedium" numberOfLines={2} style={unselectable}>
+              {name}
+            </Text>
+            <View style={styles.facts}>
+              <Text variant="titleSmall" style={[tabular, unselectable]}>
+                {total}
+              </Text>
+              <Text
+                variant="bodyMedium"
+                style={[unselectable, { color: colors.onSurfaceVariant }]}
+              >
+                {joinFacts(
+                  t("timer.presets.steps", { count: steps.length }),
+                  repeatCount > 1 &&
+                    t("timer.presets.rounds", { rounds: repeatCount }),
+                )}
+              </Text>
+            </View>
+          </View>
+        </>
+      </TouchableRipple>
+      <IconAction
+        icon="dots-vertical"
+        label={t("timer.presets.menu", { name })}
+        onPress={() => onMenu(routine)}
+        testID="preset-menu"
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: space.sm,
+    borderRadius: corner.lg,
+    overflow: "hidden",
+  },
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+  },
+  words: { flex: 1 },
+  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
+});

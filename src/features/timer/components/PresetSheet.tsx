@@ -1,0 +1,108 @@
+import { useSetAtom } from "jotai";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
+
+import {
+  deleteRoutineAtom,
+  duplicateRoutineAtom,
+} from "../../../atoms/routines";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import type { Routine } from "../../../models/flow";
+import { space, useAppTheme } from "../../../ui/theme";
+
+interface Props {
+  routine: Routine;
+  onClosed: () => void;
+}
+
+/** A preset's menu. It opens when it is rendered, and takes one choice. */
+export function PresetSheet({ routine, onClosed }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useAppNavigation();
+  const duplicate = useSetAtom(duplicateRoutineAtom);
+  const remove = useSetAtom(deleteRoutineAtom);
+  const sheet = useRef<ActionSheetRef>(null);
+  const chosen = useRef(false);
+
+  useEffect(() => sheet.current?.show(), []);
+
+  const choices = [
+    {
+      id: "edit",
+      icon: "pencil-outline",
+      label: t("timer.presets.edit"),
+      color: colors.onSurface,
+      run: () => navigation.navigate("FlowEditor", { presetId: routine.id }),
+    },
+    {
+      id: "duplicate",
+      icon: "content-copy",
+      label: t("common.duplicate"),
+      color: colors.onSurface,
+      run: () => duplicate(routine),
+    },
+    {
+      id: "delete",
+      icon: "delete-outline",
+      label: t("common.delete"),
+      color: colors.error,
+      run: () => remove(routine),
+    },
+  ];
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      onClose={onClosed}
+      containerStyle={{
+        ...styles.sheet,
+        backgroundColor: colors.elevation.level2,
+      }}
+      indicatorStyle={{ ...styles.grip, backgroundColor: colors.outline }}
+    >
+      <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
+        {routine.name}
+      </Text>
+      {choices.map(({ id, icon, label, color, run }) => (
+        <TouchableRipple
+          key={id}
+          role="button"
+          onPress={() => {
+            if (!chosen.current) {
+              chosen.current = true;
+              onClosed();
+              void run();
+            }
+          }}
+          style={styles.choice}
+          testID={`preset-${id}`}
+        >
+          <>
+            <Icon source={icon} size={24} color={color} />
+            <Text variant="bodyLarge" style={{ color }}>
+              {label}
+            </Text>
+          </>
+        </TouchableRipple>
+      ))}
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: 28, borderTopRightRadius: 28, maxWidth: 480 },
+  grip: { width: 32, height: 4, marginTop: space.md },
+  title: { paddingHorizontal: space.xl, paddingVertical: space.md },
+  choice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.lg,
+    minHeight: 56,
+    paddingHorizontal: space.xl,
+  },
+});

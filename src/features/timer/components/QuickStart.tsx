@@ -1,0 +1,139 @@
+import { useSetAtom, useStore } from "jotai";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { changeLocalAtom, quickSecondsAtom } from "../../../atoms/settings";
+import { quickFlow } from "../../../core/run";
+import { ActionButton } from "../../../ui/components/ActionButton";
+import { ErrorText } from "../../../ui/components/ErrorText";
+import { Field } from "../../../ui/components/Field";
+import { corner, space, TOUCH, useAppTheme } from "../../../ui/theme";
+import { useStartFlow } from "../hooks/useStartFlow";
+import { lengthError, secondsOf } from "../services/typedLength";
+import { Dial } from "./Dial";
+
+const COMMON_MINUTES = [1, 3, 5, 10, 25];
+/** Long enough for the focus to reach the other field. */
+const TIDY_AFTER_MS = 150;
+
+function typedOf(seconds: number) {
+  return {
+    minutes: String(Math.floor(seconds / 60)),
+    seconds: String(seconds % 60),
+  };
+}
+
+export function QuickStart() {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { width } = useSafeAreaFrame();
+  const store = useStore();
+  const startFlow = useStartFlow();
+  const changeLocal = useSetAtom(changeLocalAtom);
+  const [typed, setTyped] = useState(() =>
+    typedOf(store.get(quickSecondsAtom)),
+  );
+  const [untidy, setUntidy] = useState(false);
+  const seconds = secondsOf(typed);
+  const error = lengthError(seconds);
+
+  // 90 seconds becomes 1:30 once the user has left both fields.
+  useEffect(() => {
+    if (untidy && !error) {
+      const timer = setTimeout(() => {
+        setTyped(typedOf(seconds));
+        setUntidy(false);
+      }, TIDY_AFTER_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [untidy, error, seconds]);
+
+  async function start(quickSeconds: number) {
+    if (await startFlow(quickFlow(quickSeconds))) {
+      setTyped(typedOf(quickSeconds));
+      changeLocal({ quickSeconds });
+    }
+  }
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.elevation.level1 }]}>
+      <View style={styles.row}>
+        <Dial
+          seconds={error ? 0 : seconds}
+          size={Math.min(188, width * 0.45)}
+          onTurn={(minutes) => setTyped(typedOf(minutes * 60))}
+        />
+        <View style={styles.fields}>
+          {(["minutes", "seconds"] as const).map((part) => (
+            <Field
+              key={part}
+              numeric
+              label={t(`timer.quick.${part}`)}
+              value={typed[part]}
+              onChangeText={(text) =>
+                setTyped((old) => ({ ...old, [part]: text }))
+              }
+              onFocus={() => setUntidy(false)}
+              onBlur={() => setUntidy(true)}
+              error={error !== undefined}
+              ground={colors.elevation.level1}
+              testID={`quick-${part}`}
+            />
+          ))}
+        </View>
+      </View>
+      <ErrorText>{error}</ErrorText>
+      <ActionButton
+        mode="contained"
+        icon="play"
+        disabled={error !== undefined}
+        onPress={() => void start(seconds)}
+        testID="quick-start"
+      >
+        {t("timer.quick.start")}
+      </ActionButton>
+      <View style={styles.common}>
+        {COMMON_MINUTES.map((minutes) => (
+          <TouchableRipple
+            key={minutes}
+            borderless
+            role="button"
+            aria-label={t("timer.quick.startCommon", { minutes })}
+            onPress={() => void start(minutes * 60)}
+            style={[
+              styles.chip,
+              { backgroundColor: colors.secondaryContainer },
+            ]}
+            testID={`quick-common-${minutes}`}
+          >
+            <>
+              <Text variant="titleMedium" maxFontSizeMultiplier={1.4}>
+                {minutes}
+              </Text>
+              <Text variant="labelSmall" maxFontSizeMultiplier={1.4}>
+                {t("timer.quick.unit")}
+              </Text>
+            </>
+          </TouchableRipple>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: corner.lg, padding: space.lg, gap: space.md },
+  row: { flexDirection: "row", alignItems: "center", gap: space.lg },
+  fields: { flex: 1, gap: space.sm },
+  common: { flexDirection: "row", gap: space.xs },
+  chip: {
+    flex: 1,
+    minHeight: TOUCH,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.md,
+  },
+});

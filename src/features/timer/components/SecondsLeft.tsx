@@ -1,0 +1,45 @@
+import { type StyleProp, Text, type TextStyle } from "react-native";
+
+import { clockText } from "../../../core/duration";
+import { tabular } from "../../../ui/theme";
+import { useSecondsLeft } from "../hooks/useSecondsLeft";
+
+interface Props {
+  /** Seconds that come after the current step. */
+  plus?: number;
+  word?: (time: string) => string;
+  /** Sizes the digits to span this many points, whatever the text setting. */
+  fitWidth?: number;
+  style: StyleProp<TextStyle>;
+  testID?: string;
+}
+
+/** In em, for the semi-bold system faces. */
+function widthOf(time: string) {
+  const colons = time.split(":").length - 1;
+  return (time.length - colons) * 0.62 + colons * 0.3;
+}
+
+/** The only component that a tick re-renders, so it stays a bare Text. */
+export function SecondsLeft({
+  plus = 0,
+  word,
+  fitWidth,
+  style,
+  testID,
+}: Props) {
+  const time = clockText(useSecondsLeft() + plus);
+  const fitted = fitWidth !== undefined && {
+    fontSize: fitWidth / widthOf(time),
+  };
+  return (
+    <Text
+      allowFontScaling={!fitted}
+      maxFontSizeMultiplier={1.5}
+      style={[tabular, style, fitted]}
+      testID={testID}
+    >
+      {word ? word(time) : time}
+    </Text>
+  );
+}

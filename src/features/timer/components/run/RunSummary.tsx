@@ -1,0 +1,98 @@
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+
+import { clearRunAtom } from "../../../../atoms/run";
+import { clockText } from "../../../../core/duration";
+import { flowName, summaryOf } from "../../../../core/run";
+import type { Run } from "../../../../models/run";
+import { ActionButton } from "../../../../ui/components/ActionButton";
+import { Screen } from "../../../../ui/components/Screen";
+import { ScrollBody } from "../../../../ui/components/ScrollBody";
+import { corner, space, tabular, useAppTheme } from "../../../../ui/theme";
+import { useStartFlow } from "../../hooks/useStartFlow";
+
+interface Props {
+  run: Run;
+}
+
+export function RunSummary({ run }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const startFlow = useStartFlow();
+  const dismiss = useSetAtom(clearRunAtom);
+  const { totalSeconds, doneCount, skippedCount } = summaryOf(run);
+  const figures = [
+    ["total", clockText(totalSeconds)],
+    ["done", doneCount],
+    ["skipped", skippedCount],
+  ] as const;
+
+  return (
+    <Screen title={flowName(run.flow, t)} testID="summary">
+      <ScrollBody style={styles.body}>
+        <View style={styles.heading}>
+          <Icon source="check-circle" size={72} color={colors.primary} />
+          <Text variant="headlineLarge" role="heading">
+            {t("timer.summary.title")}
+          </Text>
+        </View>
+        <View style={styles.figures}>
+          {figures.map(([name, value]) => (
+            <View
+              key={name}
+              accessible
+              style={[
+                styles.figure,
+                name === "total" && styles.total,
+                { backgroundColor: colors.elevation.level2 },
+              ]}
+            >
+              <Text
+                variant={name === "total" ? "displayMedium" : "headlineMedium"}
+                maxFontSizeMultiplier={1.2}
+                style={tabular}
+                testID={`summary-${name}`}
+              >
+                {value}
+              </Text>
+              <Text
+                variant="bodyMedium"
+                style={[styles.caption, { color: colors.onSurfaceVariant }]}
+              >
+                {t(`timer.summary.${name}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <ActionButton mode="contained" onPress={dismiss} testID="summary-close">
+          {t("timer.summary.close")}
+        </ActionButton>
+        <ActionButton
+          mode="outlined"
+          icon="replay"
+          onPress={() => startFlow(run.flow, run.presetId)}
+          testID="summary-again"
+        >
+          {t("timer.summary.again")}
+        </ActionButton>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: "center", paddingBottom: 96 },
+  heading: { alignItems: "center", gap: space.xs },
+  figures: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  figure: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    alignItems: "center",
+    padding: space.md,
+    borderRadius: corner.lg,
+  },
+  total: { flexBasis: "100%" },
+  caption: { textAlign: "center" },
+});

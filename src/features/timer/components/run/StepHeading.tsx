@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+
+import { currentName, isQuick, roundText, stepOf } from "../../../../core/run";
+import type { Run } from "../../../../models/run";
+import { space } from "../../../../ui/theme";
+import { STEP_ICONS } from "../../services/stepLook";
+
+interface Props {
+  run: Run;
+  ink: string;
+}
+
+function variantFor(name: string) {
+  if (name.length <= 14) {
+    return "displaySmall";
+  }
+  return name.length <= 40 ? "headlineSmall" : "titleMedium";
+}
+
+export function StepHeading({ run, ink }: Props) {
+  const { t } = useTranslation();
+  const { type } = stepOf(run);
+  const name = currentName(run, t);
+  const typeName = t(`timer.type.${type}`);
+  const color = { color: ink };
+
+  return (
+    <View style={styles.heading}>
+      <Text
+        variant={variantFor(name)}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.name, color]}
+        testID="run-step"
+      >
+        {name}
+      </Text>
+      {!isQuick(run.flow) && (
+        <View style={styles.facts}>
+          <Icon source={STEP_ICONS[type]} size={20} color={ink} />
+          {name !== typeName && (
+            <Text variant="titleMedium" style={color}>
+              {`${typeName} ·`}
+            </Text>
+          )}
+          <Text variant="titleMedium" style={color} testID="run-round">
+            {roundText(run, t)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: "center" },
+  name: { textAlign: "center", fontWeight: "700", maxWidth: "100%" },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: space.xs,
+  },
+});

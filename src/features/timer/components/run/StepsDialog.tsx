@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { joinFacts, roundIfAny } from "../../../../core/run";
+import type { Run } from "../../../../models/run";
+import { ActionButton } from "../../../../ui/components/ActionButton";
+import { Popup } from "../../../../ui/components/Popup";
+import { corner, space, useAppTheme } from "../../../../ui/theme";
+import { StepLine } from "../StepLine";
+
+interface Props {
+  run: Run;
+  onClose: () => void;
+}
+
+export function StepsDialog({ run, onClose }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const now = joinFacts(t("timer.run.now"), roundIfAny(run, t));
+  return (
+    <Popup
+      title={t("timer.run.steps")}
+      onDismiss={onClose}
+      actions={
+        <ActionButton onPress={onClose}>{t("common.close")}</ActionButton>
+      }
+    >
+      {run.flow.steps.map((step, index) => {
+        const current = index === run.stepIndex;
+        return (
+          <View
+            key={index}
+            accessible
+            style={[
+              styles.row,
+              current && { backgroundColor: colors.primaryContainer },
+            ]}
+            testID={current ? "run-steps-current" : "run-steps-other"}
+          >
+            <StepLine step={step} tag={current ? now : undefined} />
+          </View>
+        );
+      })}
+    </Popup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: -space.md,
+    paddingHorizontal: space.md,
+    borderRadius: corner.md,
+  },
+});

@@ -1,0 +1,47 @@
+import { useStore } from "jotai";
+import { useCallback, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { askAtom } from "../../../atoms/feedback";
+import { runAtom, startRunAtom } from "../../../atoms/run";
+import { flowName, isActive } from "../../../core/run";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import type { Flow } from "../../../models/flow";
+
+const DOUBLE_TAP_MS = 400;
+
+/** Starts a flow and opens it, asking first if one is going. True if it did. */
+export function useStartFlow() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const startedAt = useRef(-Infinity);
+
+  return useCallback(
+    async (flow: Flow, presetId?: string) => {
+      Keyboard.dismiss();
+      const run = store.get(runAtom);
+      if (isActive(run)) {
+        const doubleTap =
+          Math.abs(Date.now() - startedAt.current) < DOUBLE_TAP_MS;
+        const agreed =
+          !doubleTap &&
+          (await store.set(askAtom, {
+            title: t("timer.ask.replace.title"),
+            body: t("timer.ask.replace.body", { name: flowName(run.flow, t) }),
+            yes: t("timer.ask.replace.yes"),
+            destructive: true,
+          }));
+        if (!agreed) {
+          return false;
+        }
+      }
+      startedAt.current = Date.now();
+      store.set(startRunAtom, flow, presetId);
+      navigation.navigate("Run");
+      return true;
+    },
+    [navigation, store, t],
+  );
+}

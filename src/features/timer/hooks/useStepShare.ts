@@ -1,0 +1,45 @@
+import { useStore } from "jotai";
+import { useEffect } from "react";
+import {
+  cancelAnimation,
+  Easing,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+
+import { secondsLeftAtom } from "../../../atoms/run";
+import { msLeft, stepSeconds } from "../../../core/run";
+import { useOnShow } from "../../../hooks/useOnShow";
+import type { Run } from "../../../models/run";
+
+/** Beyond this, a second moves the ring too little to be worth sixty frames. */
+const LONGEST_GLIDE_SECONDS = 120;
+
+function shareLeft(run: Run) {
+  return msLeft(run, Date.now()) / (stepSeconds(run) * 1000);
+}
+
+/** The part of the step that is left, 1 to 0. It moves without a render. */
+export function useStepShare(run: Run, glide: boolean) {
+  const store = useStore();
+  const onShow = useOnShow();
+  const calm = useReducedMotion();
+  const share = useSharedValue(shareLeft(run));
+
+  useEffect(() => {
+    const draw = () => share.set(shareLeft(run));
+    draw();
+    if (run.status !== "running" || !onShow) {
+      return;
+    }
+    if (!glide || calm || stepSeconds(run) > LONGEST_GLIDE_SECONDS) {
+      return store.sub(secondsLeftAtom, draw);
+    }
+    const duration = msLeft(run, Date.now());
+    share.set(withTiming(0, { duration, easing: Easing.linear }));
+    return () => cancelAnimation(share);
+  }, [run, glide, calm, onShow, share, store]);
+
+  return share;
+}

@@ -1,0 +1,26 @@
+import { flowStepSchema } from "../../../models/flow";
+import { i18n } from "../../../ui/i18n";
+import { typedNumber } from "../../../ui/typedNumber";
+
+export interface TypedLength {
+  hours?: string;
+  minutes: string;
+  seconds: string;
+}
+
+/** The parts add up, so 90 seconds is 1:30. NaN unless each is digits or blank. */
+export function secondsOf({ hours = "", minutes, seconds }: TypedLength) {
+  const read = (text: string) => typedNumber(text) ?? 0;
+  return read(hours) * 3600 + read(minutes) * 60 + read(seconds);
+}
+
+const lengthSchema = flowStepSchema.pick(["durationSec"]);
+
+export function lengthError(durationSec: number): string | undefined {
+  if (Number.isNaN(durationSec)) {
+    return i18n.t("timer.rule.digits");
+  }
+  return lengthSchema.isValidSync({ durationSec })
+    ? undefined
+    : i18n.t("timer.rule.length");
+}
