@@ -1,3 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+
+import { Screen } from "../../../ui/components/Screen";
+import { columnStyle } from "../../../ui/components/ScrollBody";
+import { CONTENT_WIDTH, space } from "../../../ui/theme";
+import { LapList } from "../components/LapList";
+import { WatchControls } from "../components/WatchControls";
+import { WatchDigits } from "../components/WatchDigits";
+
 export function StopwatchScreen() {
-  return null;
+  const { t } = useTranslation();
+  const frame = useSafeAreaFrame();
+  const { left, right } = useSafeAreaInsets();
+  const wide = frame.width > frame.height;
+  const room = (frame.width - left - right) / (wide ? 2 : 1);
+  const digits = (
+    <WatchDigits width={Math.min(room, CONTENT_WIDTH) - 2 * space.lg} />
+  );
+
+  return (
+    <Screen title={t("stopwatch.title")}>
+      {wide ? (
+        <View style={styles.wide}>
+          <View style={styles.side}>
+            {digits}
+            <WatchControls />
+          </View>
+          <LapList />
+        </View>
+      ) : (
+        <View style={[columnStyle, styles.tall]}>
+          {digits}
+          <LapList />
+          <WatchControls />
+        </View>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tall: { flex: 1 },
+  wide: {
+    flex: 1,
+    flexDirection: "row",
+    gap: space.xl,
+    paddingHorizontal: space.lg,
+  },
+  side: { flex: 1, justifyContent: "space-evenly" },
+});

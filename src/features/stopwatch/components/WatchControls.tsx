@@ -1,0 +1,67 @@
+import { useAtomValue, useStore } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { askAtom } from "../../../atoms/feedback";
+import {
+  controlWatchAtom,
+  hasLapsAtom,
+  watchStatusAtom,
+} from "../../../atoms/watch";
+import { ActionButton } from "../../../ui/components/ActionButton";
+import { space } from "../../../ui/theme";
+
+export function WatchControls() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const status = useAtomValue(watchStatusAtom);
+  const running = status === "running";
+  const toggle = running ? "stop" : "start";
+
+  async function reset() {
+    const agreed =
+      !store.get(hasLapsAtom) ||
+      (await store.set(askAtom, {
+        title: t("stopwatch.ask.title"),
+        body: t("stopwatch.ask.body"),
+        yes: t("stopwatch.reset"),
+        destructive: true,
+      }));
+    if (agreed) {
+      store.set(controlWatchAtom, "reset");
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <ActionButton
+        large
+        compact
+        mode="contained-tonal"
+        disabled={status === "idle"}
+        onPress={() =>
+          running ? store.set(controlWatchAtom, "lap") : void reset()
+        }
+        style={styles.button}
+        testID={status === "stopped" ? "watch-reset" : "watch-lap"}
+      >
+        {t(status === "stopped" ? "stopwatch.reset" : "stopwatch.lap")}
+      </ActionButton>
+      <ActionButton
+        large
+        compact
+        mode="contained"
+        onPress={() => store.set(controlWatchAtom, toggle)}
+        style={styles.button}
+        testID="watch-toggle"
+      >
+        {t(`stopwatch.${toggle}`)}
+      </ActionButton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: space.md },
+  button: { flex: 1 },
+});
