@@ -6,7 +6,13 @@ import type { CivilDate, LunarDate } from "../models/date";
 import { i18n } from "./i18n";
 
 type SolarStyle =
-  "full" | "medium" | "dayMonth" | "monthYear" | "month" | "weekdayShort";
+  | "full"
+  | "weekday"
+  | "medium"
+  | "dayMonth"
+  | "monthYear"
+  | "month"
+  | "weekdayShort";
 
 /** In the current language, whose file holds the date-fns pattern. */
 export function solarText(

@@ -1,3 +1,73 @@
+import { useAtomValue, useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+
+import { changeSettingsAtom, preferencesAtom } from "../../../atoms/settings";
+import { THEMES } from "../../../models/settings";
+import { Screen } from "../../../ui/components/Screen";
+import { ScrollBody } from "../../../ui/components/ScrollBody";
+import { Section } from "../../../ui/components/Section";
+import { SelectField } from "../../../ui/components/SelectField";
+import { solarText } from "../../../ui/dates";
+import { AndroidSection } from "../components/AndroidSection";
+import { BackupSection } from "../components/BackupSection";
+import { DailyTime } from "../components/DailyTime";
+import { PermissionBanner } from "../components/PermissionBanner";
+import { SettingSwitch } from "../components/SettingSwitch";
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+const A_SUNDAY = { year: 2023, month: 1, day: 1 };
+
 export function SettingsPage() {
-  return null;
+  const { t } = useTranslation();
+  const settings = useAtomValue(preferencesAtom);
+  const change = useSetAtom(changeSettingsAtom);
+
+  return (
+    <Screen page title={t("common.page.settings")}>
+      <ScrollBody>
+        <PermissionBanner />
+        <Section title={t("common.page.timer")}>
+          <SettingSwitch name="timerSound" />
+          <SettingSwitch
+            name="countdownTicks"
+            disabled={!settings.timerSound}
+          />
+          <SettingSwitch name="timerNotify" notifies />
+          <SettingSwitch name="haptics" />
+          <SettingSwitch name="keepAwake" />
+        </Section>
+        <Section title={t("common.page.calendar")}>
+          <SettingSwitch name="dailyLunar" notifies />
+          {settings.dailyLunar && (
+            <DailyTime minutes={settings.dailyLunarTimeMin} />
+          )}
+          <SettingSwitch name="auspiciousAlerts" notifies />
+          <SelectField
+            label={t("settings.weekStart")}
+            value={settings.weekStart}
+            options={WEEKDAYS.map((value) => ({
+              value,
+              label: solarText({ ...A_SUNDAY, day: 1 + value }, "weekday"),
+            }))}
+            onChange={(weekStart) => change({ weekStart })}
+            testID="setting-week-start"
+          />
+        </Section>
+        <Section title={t("settings.appearance")}>
+          <SelectField
+            label={t("settings.theme.label")}
+            value={settings.theme}
+            options={THEMES.map((value) => ({
+              value,
+              label: t(`settings.theme.${value}`),
+            }))}
+            onChange={(theme) => change({ theme })}
+            testID="setting-theme"
+          />
+        </Section>
+        <AndroidSection />
+        <BackupSection />
+      </ScrollBody>
+    </Screen>
+  );
 }

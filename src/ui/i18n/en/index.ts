@@ -9,4 +9,15 @@ import settings from "./settings.json";
 import stopwatch from "./stopwatch.json";
 import timer from "./timer.json";
 
-export const en = { almanac, backup, calendar, common, editor, events, notices, settings, stopwatch, timer };
+export const en = {
+  almanac,
+  backup,
+  calendar,
+  common,
+  editor,
+  events,
+  notices,
+  settings,
+  stopwatch,
+  timer,
+};

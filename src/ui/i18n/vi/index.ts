@@ -9,4 +9,15 @@ import settings from "./settings.json";
 import stopwatch from "./stopwatch.json";
 import timer from "./timer.json";
 
-export const vi = { almanac, backup, calendar, common, editor, events, notices, settings, stopwatch, timer };
+export const vi = {
+  almanac,
+  backup,
+  calendar,
+  common,
+  editor,
+  events,
+  notices,
+  settings,
+  stopwatch,
+  timer,
+};
