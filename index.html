@@ -25,6 +25,10 @@
         margin: auto;
         overflow: hidden;
       }
+      /* As on a phone, a step that unfolds pushes the rest down, not itself up. */
+      #root * {
+        overflow-anchor: none;
+      }
       /* On a desk, keep to a phone's width. A phone on its side keeps its own. */
       @media (min-width: 600px) and (min-height: 520px) {
         #root {

@@ -9,6 +9,7 @@ import { useStore } from "jotai";
 import { useMemo, useState } from "react";
 
 import { runAtom } from "../atoms/run";
+import { needsUser } from "../core/run";
 import { ConverterScreen } from "../features/calendar/screens/ConverterScreen";
 import { DayDetailScreen } from "../features/calendar/screens/DayDetailScreen";
 import { EventEditorScreen } from "../features/calendar/screens/EventEditorScreen";
@@ -19,6 +20,7 @@ import type { StackRoutes } from "../models/routes";
 import { useAppTheme } from "../ui/theme";
 import { Shell } from "./Shell";
 import { useNoticeTaps } from "./useNoticeTaps";
+import { useSummaryOnReturn } from "./useSummaryOnReturn";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -31,12 +33,12 @@ export function AppStack() {
   const onReady = useNoticeTaps(navigation);
 
   // A run that ended or began to wait while the app was closed needs its user.
-  const [initialState] = useState(() => {
-    const status = store.get(runAtom)?.status;
-    return status === "finished" || status === "waiting"
+  const [initialState] = useState(() =>
+    needsUser(store.get(runAtom))
       ? { routes: [{ name: "Shell" }, { name: "Run" }] }
-      : undefined;
-  });
+      : undefined,
+  );
+  useSummaryOnReturn(navigation);
 
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;

@@ -1,14 +1,12 @@
 import type { SoundName } from "../../models/notice";
 import type { Run } from "../../models/run";
-import { stepOf, stepSeconds } from "./view";
+import { needsUser, stepOf, stepSeconds } from "./view";
 
 const TICKS = 3;
 
 /** The sound of arriving at this state: the step's own, or time's up. */
 export function cueOf(run: Run): Exclude<SoundName, "tick"> {
-  return run.status === "finished" || run.status === "waiting"
-    ? "end"
-    : stepOf(run).type;
+  return needsUser(run) ? "end" : stepOf(run).type;
 }
 
 /** A step no longer than the ticks has none: they would drown its own sound. */

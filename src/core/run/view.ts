@@ -15,6 +15,11 @@ export function isActive(run: Run | null): run is Run {
   return run !== null && run.status !== "finished";
 }
 
+/** Whether its time is up, and nothing more happens until the user acts. */
+export function needsUser(run: Run | null): boolean {
+  return run?.status === "finished" || run?.status === "waiting";
+}
+
 /** Whether the clock stops when this step's time is up. */
 export function stopsAfterStep(run: Run): boolean {
   return stepOf(run).waitForTap || !nextStepOf(run);

@@ -6,6 +6,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space, useAppTheme } from "../theme";
+import { useRoom } from "../useRoom";
 import { IconAction } from "./IconAction";
 
 interface Props {
@@ -30,6 +31,7 @@ export function Screen({
   const { t } = useTranslation();
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { low } = useRoom();
   const navigation = useNavigation();
   const ink = colors?.onFill ?? theme.colors.onSurface;
   const frame = {
@@ -42,7 +44,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, frame]} testID={testID}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, low && styles.lowBar]}>
         {!page && (
           <IconAction
             icon="arrow-left"
@@ -73,10 +75,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 56,
+    minHeight: 64,
     paddingLeft: space.xs,
     paddingRight: space.sm,
   },
+  lowBar: { minHeight: 56 },
   title: { flex: 1, marginHorizontal: space.xs },
   pageTitle: { marginLeft: space.md },
 });

@@ -117,7 +117,9 @@ export const importBackupAtom = fileAction("readFailed", async (get, set) => {
     yes: i18n.t("backup.ask.yes"),
     destructive: true,
   });
-  if (agreed && (await set(commitAtom, () => data))) {
+  // The page in use is this phone's, whatever the file says.
+  const settings = { ...data.settings, lastTab: get(records.settings).lastTab };
+  if (agreed && (await set(commitAtom, () => ({ ...data, settings })))) {
     set(toastAtom, { text: i18n.t("backup.imported") });
     if (data.settings.dailyLunar || data.events.length > 0) {
       void set(askPermissionAtom);

@@ -1,23 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "../../../ui/components/Screen";
 import { columnStyle } from "../../../ui/components/ScrollBody";
 import { CONTENT_WIDTH, space } from "../../../ui/theme";
+import { useRoom } from "../../../ui/useRoom";
 import { LapList } from "../components/LapList";
 import { WatchControls } from "../components/WatchControls";
 import { WatchDigits } from "../components/WatchDigits";
 
 export function StopwatchScreen() {
   const { t } = useTranslation();
-  const frame = useSafeAreaFrame();
+  const { width, wide } = useRoom();
   const { left, right } = useSafeAreaInsets();
-  const wide = frame.width > frame.height;
-  const room = (frame.width - left - right) / (wide ? 2 : 1);
+  const room = (width - left - right) / (wide ? 2 : 1);
   const digits = (
     <WatchDigits width={Math.min(room, CONTENT_WIDTH) - 2 * space.lg} />
   );

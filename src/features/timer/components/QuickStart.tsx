@@ -3,7 +3,6 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { changeLocalAtom, quickSecondsAtom } from "../../../atoms/settings";
 import { quickFlow } from "../../../core/run";
@@ -11,6 +10,7 @@ import { ActionButton } from "../../../ui/components/ActionButton";
 import { ErrorText } from "../../../ui/components/ErrorText";
 import { Field } from "../../../ui/components/Field";
 import { corner, space, TOUCH, useAppTheme } from "../../../ui/theme";
+import { useRoom } from "../../../ui/useRoom";
 import { useStartFlow } from "../hooks/useStartFlow";
 import { lengthError, secondsOf } from "../services/typedLength";
 import { Dial } from "./Dial";
@@ -29,7 +29,7 @@ function typedOf(seconds: number) {
 export function QuickStart() {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useRoom();
   const store = useStore();
   const startFlow = useStartFlow();
   const changeLocal = useSetAtom(changeLocalAtom);
@@ -63,7 +63,7 @@ export function QuickStart() {
       <View style={styles.row}>
         <Dial
           seconds={error ? 0 : seconds}
-          size={Math.min(188, width * 0.45)}
+          size={Math.min(188, width * 0.45, height * 0.38)}
           onTurn={(minutes) => setTyped(typedOf(minutes * 60))}
         />
         <View style={styles.fields}>

@@ -15,6 +15,7 @@ import { KEYBOARD_PROPS } from "../../../ui/components/ScrollBody";
 import { Section } from "../../../ui/components/Section";
 import { KEEP_OFFSET } from "../../../ui/lists";
 import { CONTENT_WIDTH, space } from "../../../ui/theme";
+import { useRoom } from "../../../ui/useRoom";
 import { PresetCard } from "../components/PresetCard";
 import { PresetSheet } from "../components/PresetSheet";
 import { QuickStart } from "../components/QuickStart";
@@ -38,6 +39,7 @@ export function TimerPage() {
   const routines = useAtomValue(routinesAtom);
   const hasRoom = useSetAtom(roomForPresetAtom);
   const startFlow = useStartFlow();
+  const { low } = useRoom();
   const [menuFor, setMenuFor] = useState<Routine>();
 
   function create() {
@@ -86,7 +88,7 @@ export function TimerPage() {
         />
         <FAB
           icon="plus"
-          label={routines.length === 0 ? t("timer.presets.add") : ""}
+          label={routines.length === 0 && !low ? t("timer.presets.add") : ""}
           accessibilityLabel={t("timer.presets.add")}
           onPress={create}
           style={styles.fab}

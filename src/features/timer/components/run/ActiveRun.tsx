@@ -2,7 +2,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { isQuick, stepOf } from "../../../../core/run";
 import type { Run } from "../../../../models/run";
@@ -10,6 +9,8 @@ import { IconAction } from "../../../../ui/components/IconAction";
 import { Screen } from "../../../../ui/components/Screen";
 import { isPale } from "../../../../ui/palette";
 import { space, useAppTheme } from "../../../../ui/theme";
+import { useRoom } from "../../../../ui/useRoom";
+import { ContinueButton } from "./ContinueButton";
 import { FlowProgress } from "./FlowProgress";
 import { LockedAlertsNote } from "./LockedAlertsNote";
 import { RunControls } from "./RunControls";
@@ -25,14 +26,20 @@ interface Props {
 export function ActiveRun({ run }: Props) {
   const { t } = useTranslation();
   const { steps } = useAppTheme();
-  const { width, height } = useSafeAreaFrame();
+  const { wide, low } = useRoom();
   const focused = useIsFocused();
   const [listOpen, setListOpen] = useState(false);
   const colors = steps[stepOf(run).type];
   const ink = colors.onFill;
   const quick = isQuick(run.flow);
-  const wide = width > height;
-  const ring = <StepRing run={run} ink={ink} />;
+  const stage = [styles.stage, low && styles.tight];
+  const face = (
+    <>
+      <StepNote run={run} ink={ink} />
+      <StepRing run={run} ink={ink} />
+    </>
+  );
+  const onward = run.status === "waiting" && <ContinueButton colors={colors} />;
 
   return (
     <Screen
@@ -54,16 +61,21 @@ export function ActiveRun({ run }: Props) {
       {focused && (
         <StatusBar barStyle={isPale(ink) ? "light-content" : "dark-content"} />
       )}
-      <View style={[styles.body, wide && styles.wide]}>
-        {wide && <View style={styles.side}>{ring}</View>}
-        <View style={styles.main}>
-          <ScrollView contentContainerStyle={styles.stage}>
+      <View style={[styles.body, low && styles.low, wide && styles.wide]}>
+        {wide && (
+          <View style={styles.column}>
+            <ScrollView contentContainerStyle={stage}>{face}</ScrollView>
+            {onward}
+          </View>
+        )}
+        <View style={styles.column}>
+          <ScrollView contentContainerStyle={stage}>
             <StepHeading run={run} ink={ink} />
-            <StepNote run={run} ink={ink} />
-            {!wide && ring}
+            {!wide && face}
             {!quick && <FlowProgress run={run} />}
             <LockedAlertsNote />
           </ScrollView>
+          {!wide && onward}
           <RunControls run={run} colors={colors} />
         </View>
       </View>
@@ -74,8 +86,9 @@ export function ActiveRun({ run }: Props) {
 
 const styles = StyleSheet.create({
   body: { flex: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  wide: { flexDirection: "row", gap: space.xl, paddingBottom: space.sm },
-  side: { flex: 0.85 },
-  main: { flex: 1, gap: space.sm },
+  low: { paddingBottom: space.sm },
+  wide: { flexDirection: "row", gap: space.xl },
+  column: { flex: 1, gap: space.sm },
   stage: { flexGrow: 1, justifyContent: "center", gap: space.md },
+  tight: { gap: space.sm },
 });

@@ -56,10 +56,16 @@ export function RunButton({ icon, label, rank, colors, ...press }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: "center", borderRadius: corner.full },
-  minor: { minHeight: TOUCH, paddingVertical: space.xs },
-  major: { height: 64, justifyContent: "center" },
-  main: { flex: 2, height: 72, justifyContent: "center" },
+  button: { alignItems: "center", borderRadius: corner.full },
+  minor: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    paddingVertical: space.xs,
+  },
+  major: { flex: 1, height: 56, justifyContent: "center" },
+  main: { flex: 2, height: 68, justifyContent: "center" },
   label: { textAlign: "center", letterSpacing: 0 },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.38 },

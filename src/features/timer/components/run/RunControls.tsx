@@ -6,7 +6,6 @@ import { askAtom } from "../../../../atoms/feedback";
 import { clearRunAtom, controlRunAtom } from "../../../../atoms/run";
 import { slotBefore } from "../../../../core/run";
 import type { Run, RunControl } from "../../../../models/run";
-import { ActionButton } from "../../../../ui/components/ActionButton";
 import { space } from "../../../../ui/theme";
 import { RunButton } from "./RunButton";
 
@@ -42,20 +41,6 @@ export function RunControls({ run, colors }: Props) {
 
   return (
     <View style={styles.controls}>
-      {/* Not in Pause's place: a double tap must not pause the next step. */}
-      {waiting && (
-        <ActionButton
-          large
-          mode="contained"
-          icon="arrow-right"
-          buttonColor={colors.onFill}
-          textColor={colors.fill}
-          onPress={() => control("continue")}
-          testID="run-continue"
-        >
-          {t("timer.control.continue")}
-        </ActionButton>
-      )}
       <View style={styles.minor}>
         <RunButton
           {...propsFor("extend")}

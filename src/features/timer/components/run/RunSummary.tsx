@@ -11,6 +11,7 @@ import { ActionButton } from "../../../../ui/components/ActionButton";
 import { Screen } from "../../../../ui/components/Screen";
 import { ScrollBody } from "../../../../ui/components/ScrollBody";
 import { corner, space, tabular, useAppTheme } from "../../../../ui/theme";
+import { useRoom } from "../../../../ui/useRoom";
 import { useStartFlow } from "../../hooks/useStartFlow";
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function RunSummary({ run }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { wide } = useRoom();
   const startFlow = useStartFlow();
   const dismiss = useSetAtom(clearRunAtom);
   const { totalSeconds, doneCount, skippedCount } = summaryOf(run);
@@ -32,8 +34,12 @@ export function RunSummary({ run }: Props) {
   return (
     <Screen title={flowName(run.flow, t)} testID="summary">
       <ScrollBody style={styles.body}>
-        <View style={styles.heading}>
-          <Icon source="check-circle" size={72} color={colors.primary} />
+        <View style={[styles.heading, wide && styles.beside]}>
+          <Icon
+            source="check-circle"
+            size={wide ? 40 : 72}
+            color={colors.primary}
+          />
           <Text variant="headlineLarge" role="heading">
             {t("timer.summary.title")}
           </Text>
@@ -45,7 +51,7 @@ export function RunSummary({ run }: Props) {
               accessible
               style={[
                 styles.figure,
-                name === "total" && styles.total,
+                name === "total" && (wide ? styles.broad : styles.total),
                 { backgroundColor: colors.elevation.level2 },
               ]}
             >
@@ -66,33 +72,43 @@ export function RunSummary({ run }: Props) {
             </View>
           ))}
         </View>
-        <ActionButton mode="contained" onPress={dismiss} testID="summary-close">
-          {t("timer.summary.close")}
-        </ActionButton>
-        <ActionButton
-          mode="outlined"
-          icon="replay"
-          onPress={() => startFlow(run.flow, run.presetId)}
-          testID="summary-again"
-        >
-          {t("timer.summary.again")}
-        </ActionButton>
+        <View style={[styles.buttons, wide && styles.beside]}>
+          <ActionButton
+            mode="contained"
+            onPress={dismiss}
+            testID="summary-close"
+          >
+            {t("timer.summary.close")}
+          </ActionButton>
+          <ActionButton
+            mode="outlined"
+            icon="replay"
+            onPress={() => startFlow(run.flow, run.presetId)}
+            testID="summary-again"
+          >
+            {t("timer.summary.again")}
+          </ActionButton>
+        </View>
       </ScrollBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, justifyContent: "center", paddingBottom: 96 },
+  body: { flexGrow: 1, justifyContent: "center" },
   heading: { alignItems: "center", gap: space.xs },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   figure: {
     flexGrow: 1,
-    flexBasis: "40%",
+    flexBasis: "20%",
     alignItems: "center",
+    justifyContent: "center",
     padding: space.md,
     borderRadius: corner.lg,
   },
+  broad: { flexBasis: "45%" },
+  beside: { flexDirection: "row", justifyContent: "center", gap: space.md },
+  buttons: { gap: space.md },
   total: { flexBasis: "100%" },
   caption: { textAlign: "center" },
 });

@@ -5,6 +5,7 @@ import { Icon, Text } from "react-native-paper";
 import { currentName, isQuick, roundText, stepOf } from "../../../../core/run";
 import type { Run } from "../../../../models/run";
 import { space } from "../../../../ui/theme";
+import { useRoom } from "../../../../ui/useRoom";
 import { STEP_ICONS } from "../../services/stepLook";
 
 interface Props {
@@ -12,15 +13,16 @@ interface Props {
   ink: string;
 }
 
-function variantFor(name: string) {
+function variantFor(name: string, low: boolean) {
   if (name.length <= 14) {
-    return "displaySmall";
+    return low ? "headlineMedium" : "displaySmall";
   }
   return name.length <= 40 ? "headlineSmall" : "titleMedium";
 }
 
 export function StepHeading({ run, ink }: Props) {
   const { t } = useTranslation();
+  const { low } = useRoom();
   const { type } = stepOf(run);
   const name = currentName(run, t);
   const typeName = t(`timer.type.${type}`);
@@ -29,7 +31,7 @@ export function StepHeading({ run, ink }: Props) {
   return (
     <View style={styles.heading}>
       <Text
-        variant={variantFor(name)}
+        variant={variantFor(name, low)}
         maxFontSizeMultiplier={1.5}
         style={[styles.name, color]}
         testID="run-step"

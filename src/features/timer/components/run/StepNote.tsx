@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    padding: space.lg,
+    padding: space.md,
     borderRadius: corner.lg,
   },
   words: { flex: 1 },

@@ -19,7 +19,7 @@ const Arc = Animated.createAnimatedComponent(Circle);
 /** Drawn in a box of 200, around its centre. */
 const RADIUS = 95;
 const ROUND = 2 * Math.PI * RADIUS;
-const SMALLEST = 132;
+const SMALLEST = 116;
 
 /** The time left inside a ring that empties. It fills the room it is given. */
 export function StepRing({ run, ink }: Props) {
