@@ -1,6 +1,7 @@
 import { atom, type Getter, type Setter } from "jotai/vanilla";
 
 import { noticeChanges, type PlanInput, planNotices } from "../core/notices";
+import type { NoticeScheduler } from "../models/devices";
 import { LIMITS } from "../models/limits";
 import type { Notice, NoticeTarget, ScheduledNotice } from "../models/notice";
 import { i18n } from "../ui/i18n";
@@ -38,13 +39,22 @@ export function planInput(get: Getter, now: number): PlanInput {
   };
 }
 
-function succeeds(call: () => Promise<unknown>) {
-  return Promise.resolve()
-    .then(call)
-    .then(
-      () => true,
-      () => false,
-    );
+function succeeds(call: Promise<unknown>) {
+  return call.then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Cancels the stale ones of the pending notices, and gives those it could not. */
+async function cancel(scheduler: NoticeScheduler, stale: string[], of: number) {
+  if (stale.length > 1 && stale.length === of) {
+    return (await succeeds(scheduler.cancelAll())) ? [] : stale;
+  }
+  const done = await Promise.all(
+    stale.map((id) => succeeds(scheduler.cancel(id))),
+  );
+  return stale.filter((_, index) => !done[index]);
 }
 
 /** Makes the system match the plan. False if it refused any call. */
@@ -54,7 +64,7 @@ async function sync(get: Getter, set: Setter) {
   const pendingIds = await scheduler.pendingIds();
 
   const input = planInput(get, set(readClockAtom));
-  const plan = planNotices(input, i18n.t);
+  const { notices, card } = planNotices(input, i18n.t);
   const allowed = get(noticesAllowedAtom);
   // iOS keeps wall times, and Android fixes exactness when an alarm is set.
   const { exactAlarms } = get(permissionAtom);
@@ -65,51 +75,47 @@ async function sync(get: Getter, set: Setter) {
       new Date(notice.fireAt).getTimezoneOffset(),
     ]);
   const { stale, toArm } = noticeChanges(
-    plan.notices,
+    notices,
     pendingIds,
     (notice) => state.armed.get(notice.id) === print(notice),
     { ...input, unread: get(lockedKeysAtom) },
   );
 
+  const stuck = await cancel(scheduler, stale, pendingIds.length);
+  let refused = stuck.length > 0;
+  // What would not be cancelled takes room. The end is armed whatever is left.
+  let room = LIMITS.pendingNotices - stuck.length;
   const pending = new Set(pendingIds);
-  const cancelled = await Promise.all(
-    stale.map((id) =>
-      succeeds(() => scheduler.cancel(id).then(() => pending.delete(id))),
-    ),
-  );
-  let refusals = cancelled.filter((done) => !done).length;
-  const room = LIMITS.pendingNotices - refusals;
-  const fitting = new Set(plan.notices.slice(0, room));
+  room -= notices.filter(({ id }) => pending.has(id)).length;
 
   for (const notice of allowed ? toArm : []) {
-    if (notice.kind !== "timerEnd" && !fitting.has(notice)) {
+    const isNew = !pending.has(notice.id);
+    if (isNew && room <= 0 && notice.kind !== "timerEnd") {
       continue;
     }
-    if (await succeeds(() => scheduler.schedule(notice))) {
+    if (await succeeds(scheduler.schedule(notice))) {
+      room -= isNew ? 1 : 0;
       pending.add(notice.id);
       state.armed.set(notice.id, print(notice));
     } else {
-      refusals += 1;
+      refused = true;
     }
   }
-  for (const id of state.armed.keys()) {
-    if (!pending.has(id)) {
-      state.armed.delete(id);
-    }
-  }
+  const planned = new Set(notices.map(({ id }) => id));
+  state.armed = new Map([...state.armed].filter(([id]) => planned.has(id)));
   set(
     scheduledNoticesAtom,
-    plan.notices.map((notice) =>
+    notices.map((notice) =>
       pending.has(notice.id) ? { ...notice, osId: notice.id } : notice,
     ),
   );
 
-  const card = allowed ? plan.card : null;
-  if (state.card !== JSON.stringify(card)) {
-    await scheduler.showLockScreenCard(card);
-    state.card = JSON.stringify(card);
+  const shown = allowed ? card : null;
+  if (state.card !== JSON.stringify(shown)) {
+    await scheduler.showLockScreenCard(shown);
+    state.card = JSON.stringify(shown);
   }
-  return refusals === 0;
+  return !refused;
 }
 
 /**
