@@ -1,7 +1,6 @@
 import { atom, type Getter, type Setter } from "jotai/vanilla";
 
-import { encodeRecords } from "../core/data";
-import { LIMITS } from "../models/limits";
+import { encodeRecords, oversizedKey } from "../core/data";
 import type { RecordKey, Stored } from "../models/stored";
 import { i18n } from "../ui/i18n";
 import { devicesAtom } from "./devices";
@@ -20,14 +19,6 @@ function inTurn(get: Getter, job: () => Promise<boolean>) {
   return queue.tail;
 }
 
-function isTooLarge(text: string) {
-  // No character takes more than three bytes for each of its UTF-16 units.
-  return (
-    text.length * 3 > LIMITS.recordBytes &&
-    new TextEncoder().encode(text).length > LIMITS.recordBytes
-  );
-}
-
 /** Writes the records in one transaction, or says why not. */
 async function write(get: Getter, set: Setter, changes: Partial<Stored>) {
   function refuse(reason: "locked" | "tooLarge", key: RecordKey) {
@@ -43,7 +34,7 @@ async function write(get: Getter, set: Setter, changes: Partial<Stored>) {
   }
   try {
     const texts = encodeRecords(changes);
-    const tooLarge = keys.find((key) => isTooLarge(texts[key]));
+    const tooLarge = oversizedKey(texts);
     if (tooLarge) {
       return refuse("tooLarge", tooLarge);
     }

@@ -20,6 +20,7 @@ export type DataFault =
   | "tooManySteps"
   | "tooManyPresets"
   | "tooManyEvents"
+  | "tooLarge"
   | "impossible"
   | "outOfRange";
 

@@ -4,9 +4,9 @@ import { eventSchema } from "../../models/event";
 import { presetSchema, STEP_DEFAULTS, stepSchema } from "../../models/flow";
 import { INITIAL_SETTINGS, settingsSchema } from "../../models/settings";
 import { FORMAT_VERSION, type UserData } from "../../models/stored";
-import { checkRecords } from "./check";
 import { DataError } from "./DataError";
 import { isObject, parseVersioned } from "./format";
+import { encodeRecords, oversizedKey } from "./records";
 
 export function writeBackup({ presets, steps, events, settings }: UserData) {
   const backup = { version: FORMAT_VERSION, presets, steps, events, settings };
@@ -48,6 +48,9 @@ export function readBackup(text: string): UserData {
     events: events.map((event) => tidy(eventSchema, event)),
     settings: tidy(settingsSchema, settings ?? {}, INITIAL_SETTINGS),
   } as UserData;
-  checkRecords(data);
+  // Encoding checks every record, just as it does before any write.
+  if (oversizedKey(encodeRecords(data))) {
+    throw new DataError("tooLarge");
+  }
   return data;
 }

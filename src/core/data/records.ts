@@ -1,3 +1,4 @@
+import { LIMITS } from "../../models/limits";
 import {
   FORMAT_VERSION,
   NOTHING_STORED,
@@ -26,6 +27,16 @@ export function encodeRecords(records: Partial<Stored>) {
       key,
       JSON.stringify({ version: FORMAT_VERSION, data }),
     ]),
+  );
+}
+
+/** The first encoded record that is past the limit, if one is. */
+export function oversizedKey(texts: Record<string, string>) {
+  // No character takes more than three bytes for each of its UTF-16 units.
+  return (Object.keys(texts) as RecordKey[]).find(
+    (key) =>
+      texts[key].length * 3 > LIMITS.recordBytes &&
+      new TextEncoder().encode(texts[key]).length > LIMITS.recordBytes,
   );
 }
 
