@@ -1,0 +1,50 @@
+import { isPale, PALETTE } from "../../src/ui/palette";
+import { dayTheme, nightTheme } from "../../src/ui/theme";
+
+function luminance(color) {
+  const [red, green, blue] = [1, 3, 5]
+    .map((at) => parseInt(color.slice(at, at + 2), 16) / 255)
+    .map((c) => (c <= 0.04045 ? c / 12.92 : ((c + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function contrast(...pair) {
+  const [dark, light] = pair.map(luminance).sort();
+  return (light + 0.05) / (dark + 0.05);
+}
+
+test.each([
+  ["light", dayTheme],
+  ["dark", nightTheme],
+])(
+  "text in the %s theme has a contrast of 4.5 or more",
+  (_, { colors, steps }) => {
+    const grounds = [
+      colors.background,
+      colors.elevation.level1,
+      colors.elevation.level3,
+    ];
+    const inks = [
+      "onSurface",
+      "onSurfaceVariant",
+      "primary",
+      "error",
+      "success",
+    ];
+    const pairs = [
+      ...grounds.flatMap((ground) => inks.map((ink) => [ground, colors[ink]])),
+      ...["Primary", "Secondary", "Tertiary", "Error", "Success"].map(
+        (role) => [
+          colors[`${role.toLowerCase()}Container`],
+          colors[`on${role}Container`],
+        ],
+      ),
+      ...Object.values(steps).map(({ fill, onFill }) => [fill, onFill]),
+      ...Object.values(PALETTE).map((fill) => [
+        fill,
+        isPale(fill) ? "#000000" : "#FFFFFF",
+      ]),
+    ];
+    expect(pairs.filter((pair) => !(contrast(...pair) >= 4.5))).toEqual([]);
+  },
+);
