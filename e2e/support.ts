@@ -1,3 +1,5 @@
+import { Buffer } from "node:buffer";
+
 import { expect, test as base } from "@playwright/test";
 
 /** Noon in Vietnam on Wednesday 6 January 2027. */
@@ -28,4 +30,58 @@ export function shown(page, testId) {
 
 export function button(page, name) {
   return page.getByRole("button", { name, exact: typeof name === "string" });
+}
+
+/** Drags a finger through the points. Needs a context with touch. */
+export async function drag(page, ...points) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, point) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: point ? [point] : [],
+    });
+  await touch("touchStart", points[0]);
+  await page.waitForTimeout(100);
+  for (const [leg, to] of points.slice(1).entries()) {
+    const from = points[leg];
+    for (let part = 1; part <= 12; part++) {
+      const along = (axis) =>
+        from[axis] + ((to[axis] - from[axis]) * part) / 12;
+      await touch("touchMove", { x: along("x"), y: along("y") });
+      await page.waitForTimeout(20);
+    }
+  }
+  await touch("touchEnd");
+  await session.detach();
+}
+
+export async function centreOf(locator) {
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Picks a file in Settings, up to the question that follows. */
+export async function pickBackup(page, text) {
+  await page.getByTestId("tab-settings").click();
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByTestId("backup-import").click();
+  const file = {
+    name: "backup.json",
+    mimeType: "application/json",
+    buffer: Buffer.from(text),
+  };
+  await (await chooser).setFiles(file);
+}
+
+/** Makes a preset from a starting point, and starts it: four taps. */
+export async function runStarter(page, starter) {
+  for (const id of [
+    "preset-add",
+    `starter-${starter}`,
+    "preset-save",
+    "preset",
+  ]) {
+    await shown(page, id).first().click();
+  }
 }
