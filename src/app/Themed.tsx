@@ -1,29 +1,17 @@
-import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons/static";
 import { useAtomValue } from "jotai";
-import { type ComponentProps, type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Appearance, StatusBar, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { themeChoiceAtom } from "../atoms/settings";
+import { Glyph } from "../ui/components/Glyph";
 import { dayTheme, nightTheme } from "../ui/theme";
 
 interface Props {
   children: ReactNode;
 }
 
-type GlyphName = ComponentProps<typeof MaterialDesignIcons>["name"];
-
-/** Icons are decoration: every control has its own label. */
-const SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
-  icon: ({ name, color, size }) => (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name as GlyphName}
-      color={color}
-      size={size}
-    />
-  ),
-};
+const SETTINGS = { icon: Glyph };
 
 export function Themed({ children }: Props) {
   const choice = useAtomValue(themeChoiceAtom);

@@ -31,10 +31,10 @@ const lightSteps: Record<StepType, StepColors> = {
 };
 
 const darkSteps: Record<StepType, StepColors> = {
-  work: { fill: "#87231B", onFill: "#FFF1EF", mark: "#FF8F82" },
-  rest: { fill: "#055244", onFill: "#E6FFF7", mark: "#5BD3B8" },
-  prep: { fill: "#6B4B00", onFill: "#FFF4DC", mark: "#F7BE45" },
-  reminder: { fill: "#1D408E", onFill: "#EFF3FF", mark: "#94B4FF" },
+  work: { fill: "#87231B", onFill: "#FFFFFF", mark: "#FF8F82" },
+  rest: { fill: "#055244", onFill: "#FFFFFF", mark: "#5BD3B8" },
+  prep: { fill: "#6B4B00", onFill: "#FFFFFF", mark: "#F7BE45" },
+  reminder: { fill: "#1D408E", onFill: "#FFFFFF", mark: "#94B4FF" },
 };
 
 export const dayTheme = {

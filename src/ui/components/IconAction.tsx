@@ -1,7 +1,9 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { IconButton } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 
-import { corner, TOUCH } from "../theme";
+import { corner, TOUCH, useAppTheme } from "../theme";
+import { Glyph } from "./Glyph";
 
 interface Props {
   icon: string;
@@ -12,18 +14,36 @@ interface Props {
   testID?: string;
 }
 
-/** Paper's icon button at thumb size, with the label that it must have. */
-export function IconAction({ label, color, ...button }: Props) {
+/** An icon button at thumb size, with the label that it must have. */
+export const IconAction = memo(function IconActionView({
+  icon,
+  label,
+  color,
+  ...press
+}: Props) {
+  const { colors } = useAppTheme();
+  const ink = press.disabled
+    ? colors.onSurfaceDisabled
+    : (color ?? colors.onSurfaceVariant);
   return (
-    <IconButton
-      {...button}
-      accessibilityLabel={label}
-      iconColor={color}
+    <TouchableRipple
+      {...press}
+      borderless
+      role="button"
+      aria-label={label}
       style={styles.button}
-    />
+    >
+      <Glyph name={icon} size={24} color={ink} />
+    </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH, height: TOUCH, borderRadius: corner.full, margin: 0 },
+  button: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.full,
+  },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -33,6 +33,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { low } = useRoom();
   const navigation = useNavigation();
+  const goBack = useCallback(
+    () => navigation.canGoBack() && navigation.goBack(),
+    [navigation],
+  );
   const ink = colors?.onFill ?? theme.colors.onSurface;
   const frame = {
     backgroundColor: colors?.fill ?? theme.colors.background,
@@ -50,7 +54,7 @@ export function Screen({
             icon="arrow-left"
             label={t("common.back")}
             color={ink}
-            onPress={() => navigation.canGoBack() && navigation.goBack()}
+            onPress={goBack}
             testID="back"
           />
         )}

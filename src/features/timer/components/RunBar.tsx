@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
@@ -17,6 +17,7 @@ import {
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { IconAction } from "../../../ui/components/IconAction";
 import { corner, space, TOUCH, useAppTheme } from "../../../ui/theme";
+import { useWhileFocused } from "../hooks/useWhileFocused";
 import { STEP_ICONS } from "../services/stepLook";
 import { SecondsLeft } from "./SecondsLeft";
 
@@ -31,7 +32,7 @@ export function RunBar({ card = false }: Props) {
   const { steps, colors } = useAppTheme();
   const { left, right } = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const run = useAtomValue(runAtom);
+  const run = useWhileFocused(runAtom);
   const control = useSetAtom(controlRunAtom);
   if (!run) {
     return null;

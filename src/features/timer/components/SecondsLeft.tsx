@@ -1,8 +1,9 @@
 import { type StyleProp, Text, type TextStyle } from "react-native";
 
+import { secondsLeftAtom } from "../../../atoms/run";
 import { clockText } from "../../../core/duration";
 import { tabular } from "../../../ui/theme";
-import { useSecondsLeft } from "../hooks/useSecondsLeft";
+import { useWhileFocused } from "../hooks/useWhileFocused";
 
 interface Props {
   /** Seconds that come after the current step. */
@@ -28,7 +29,7 @@ export function SecondsLeft({
   style,
   testID,
 }: Props) {
-  const time = clockText(useSecondsLeft() + plus);
+  const time = clockText(useWhileFocused(secondsLeftAtom) + plus);
   const fitted = fitWidth !== undefined && {
     fontSize: fitWidth / widthOf(time),
   };

@@ -13,8 +13,8 @@ import { msLeft, stepSeconds } from "../../../core/run";
 import { useOnShow } from "../../../hooks/useOnShow";
 import type { Run } from "../../../models/run";
 
-/** Beyond this, a second moves the ring too little to be worth sixty frames. */
-const LONGEST_GLIDE_SECONDS = 120;
+/** From a minute up, the ring moves as a second hand does, and costs no frames. */
+const LONGEST_GLIDE_SECONDS = 59;
 
 function shareLeft(run: Run) {
   return msLeft(run, Date.now()) / (stepSeconds(run) * 1000);

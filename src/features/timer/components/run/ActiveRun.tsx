@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
 
@@ -29,6 +29,7 @@ export function ActiveRun({ run }: Props) {
   const { wide, low } = useRoom();
   const focused = useIsFocused();
   const [listOpen, setListOpen] = useState(false);
+  const openList = useCallback(() => setListOpen(true), []);
   const colors = steps[stepOf(run).type];
   const ink = colors.onFill;
   const quick = isQuick(run.flow);
@@ -52,7 +53,7 @@ export function ActiveRun({ run }: Props) {
             icon="format-list-bulleted"
             label={t("timer.run.steps")}
             color={ink}
-            onPress={() => setListOpen(true)}
+            onPress={openList}
             testID="run-steps"
           />
         )

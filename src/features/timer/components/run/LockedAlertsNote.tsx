@@ -1,4 +1,5 @@
 import { useAtomValue, useSetAtom } from "jotai";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -11,7 +12,7 @@ import { Callout } from "../../../../ui/components/Callout";
 import { HAS_SYSTEM_SETTINGS } from "../../../../ui/host";
 
 /** Says what will not be heard once the phone is locked, and how to mend it. */
-export function LockedAlertsNote() {
+export const LockedAlertsNote = memo(function LockedAlertsNoteView() {
   const { t } = useTranslation();
   const { notices, exactAlarms } = useAtomValue(permissionAtom);
   const { timerNotify } = useAtomValue(preferencesAtom);
@@ -43,4 +44,4 @@ export function LockedAlertsNote() {
       testID="run-alerts"
     />
   );
-}
+});

@@ -1,59 +1,79 @@
-import { Pressable, StyleSheet } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, Text } from "react-native";
 
+import type { RunControl } from "../../../../models/run";
+import { Glyph } from "../../../../ui/components/Glyph";
 import { corner, space, TOUCH } from "../../../../ui/theme";
 
+export type RunCommand = Exclude<RunControl, "continue"> | "stop";
+
 interface Props {
-  icon: string;
-  label: string;
-  /** `minor` shows its label, `major` is a bare icon, `main` the filled one. */
-  rank: "minor" | "major" | "main";
-  colors: { fill: string; onFill: string };
+  command: RunCommand;
+  ink: string;
+  /** The screen's colour. Only the one filled button has it, for its icon. */
+  fill?: string;
   disabled?: boolean;
-  onPress: () => void;
-  testID: string;
+  onCommand: (command: RunCommand) => void;
 }
 
-const ICON_SIZES = { minor: 24, major: 36, main: 44 };
+/** A `minor` button shows its label; the others are large and need none. */
+const BUTTONS = {
+  extend: { id: "extend", icon: "timer-plus-outline", minor: true },
+  restartStep: { id: "restart-step", icon: "restore", minor: true },
+  restartFlow: {
+    id: "restart-flow",
+    icon: "skip-backward-outline",
+    minor: true,
+  },
+  stop: { id: "stop", icon: "stop", minor: true },
+  previous: { id: "previous", icon: "skip-previous", minor: false },
+  pause: { id: "toggle", icon: "pause", minor: false },
+  resume: { id: "toggle", icon: "play", minor: false },
+  skip: { id: "skip", icon: "skip-next", minor: false },
+};
 
 /** A control drawn on the step's colour, where Paper's tones would not read. */
-export function RunButton({ icon, label, rank, colors, ...press }: Props) {
-  const { fill, onFill } = colors;
-  const background = {
-    minor: undefined,
-    major: `${onFill}29`,
-    main: onFill,
-  }[rank];
+export const RunButton = memo(function RunButtonView({
+  command,
+  ink,
+  fill,
+  disabled,
+  onCommand,
+}: Props) {
+  const { t } = useTranslation();
+  const { id, icon, minor } = BUTTONS[command];
+  const label = t(`timer.control.${command}`);
+  const large = fill
+    ? [styles.main, { backgroundColor: ink }]
+    : [styles.major, { backgroundColor: `${ink}29` }];
+
   return (
     <Pressable
-      {...press}
       role="button"
       aria-label={label}
+      disabled={disabled}
+      onPress={() => onCommand(command)}
       style={({ pressed }) => [
         styles.button,
-        styles[rank],
-        { backgroundColor: background },
+        minor ? styles.minor : large,
         pressed && styles.pressed,
-        press.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
+      testID={`run-${id}`}
     >
-      <Icon
-        source={icon}
-        size={ICON_SIZES[rank]}
-        color={rank === "main" ? fill : onFill}
-      />
-      {rank === "minor" && (
+      <Glyph name={icon} size={minor ? 24 : 40} color={fill ?? ink} />
+      {minor && (
         <Text
-          variant="labelMedium"
           maxFontSizeMultiplier={1.3}
-          style={[styles.label, { color: onFill }]}
+          style={[styles.label, { color: ink }]}
         >
           {label}
         </Text>
       )}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: "center", borderRadius: corner.full },
@@ -66,7 +86,7 @@ const styles = StyleSheet.create({
   },
   major: { flex: 1, height: 56, justifyContent: "center" },
   main: { flex: 2, height: 68, justifyContent: "center" },
-  label: { textAlign: "center", letterSpacing: 0 },
+  label: { textAlign: "center", fontSize: 12, fontWeight: "500" },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.38 },
 });

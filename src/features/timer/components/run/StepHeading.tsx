@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import { currentName, isQuick, roundText, stepOf } from "../../../../core/run";
 import type { Run } from "../../../../models/run";
+import { Glyph } from "../../../../ui/components/Glyph";
 import { space } from "../../../../ui/theme";
 import { useRoom } from "../../../../ui/useRoom";
 import { STEP_ICONS } from "../../services/stepLook";
@@ -40,7 +41,7 @@ export function StepHeading({ run, ink }: Props) {
       </Text>
       {!isQuick(run.flow) && (
         <View style={styles.facts}>
-          <Icon source={STEP_ICONS[type]} size={20} color={ink} />
+          <Glyph name={STEP_ICONS[type]} size={20} color={ink} />
           {name !== typeName && (
             <Text variant="titleMedium" style={color}>
               {`${typeName} ·`}
