@@ -19,10 +19,15 @@ export function elapse(ms = 0) {
 
 /**
  * The app without its screens, on an in-memory phone and a fake clock. Options
- * are `now` and those of `memoryPhone`.
+ * are `now`, `beforeStart` and those of `memoryPhone`.
  */
-export async function bootRuntime({ now = START, ...options } = {}) {
+export async function bootRuntime({
+  now = START,
+  beforeStart,
+  ...options
+} = {}) {
   jest.useFakeTimers({ now, doNotFake: ["nextTick", "queueMicrotask"] });
+  beforeStart?.();
   const phone = memoryPhone(options);
   const app = {
     phone,

@@ -1,0 +1,61 @@
+import { screen } from "@testing-library/react-native";
+
+import { tap, type } from "../support/app";
+import { flow, library, step } from "../support/flows";
+import { launchMetered } from "../support/meter";
+import { MINUTES } from "../support/minutes";
+
+test.each(["countdown", "routine", "elsewhere"])(
+  "a running minute (%s) writes nothing and redraws only the digits",
+  async (state) => {
+    const cost = await MINUTES[state]();
+    expect(cost).toMatchObject({ writes: 0, commits: 60, wakeUps: 60 });
+    expect(new Set(cost.components)).toEqual(new Set(["SecondsLeft", "Text"]));
+    expect(cost.renders).toBeLessThanOrEqual(600);
+  },
+);
+
+test("a minute with four step changes writes nothing, and stays in budget", async () => {
+  const { writes, commits, wakeUps, renders } = await MINUTES.tabata();
+  expect(writes).toBe(0);
+  expect(commits).toBeLessThanOrEqual(65);
+  expect(wakeUps).toBeLessThanOrEqual(70);
+  expect(renders).toBeLessThanOrEqual(600);
+});
+
+test.each(["paused", "idle"])("a minute %s costs nothing", async (state) => {
+  expect(await MINUTES[state]()).toMatchObject({
+    writes: 0,
+    renders: 0,
+    wakeUps: 0,
+  });
+});
+
+test.each(["noLaps", "manyLaps"])(
+  "a stopwatch (%s) writes nothing and redraws only its digits",
+  async (state) => {
+    const cost = await MINUTES[state]();
+    expect(cost.writes).toBe(0);
+    expect(new Set(cost.components)).toEqual(new Set(["WatchDigits", "Text"]));
+    expect(cost.renders).toBeLessThanOrEqual(4200);
+  },
+);
+
+test("in an editor of 100 steps, a keystroke re-renders one row", async () => {
+  const app = await launchMetered({
+    records: library(flow(1, ...Array(100).fill(step("work", 5)))),
+  });
+  await tap("preset-menu");
+  await tap("preset-edit");
+  await tap(screen.getAllByTestId("step-summary")[50]);
+  await type("step-name", "S");
+  for (const [field, text] of [
+    ["step-name", "Sq"],
+    ["step-seconds", "45"],
+  ]) {
+    const { components } = await app.measure(() => type(field, text));
+    expect(
+      components.filter((name) => /^Step(Line|Card|List)/.test(name)),
+    ).toEqual(["StepLine"]);
+  }
+});

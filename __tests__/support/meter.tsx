@@ -1,0 +1,101 @@
+import { screen } from "@testing-library/react-native";
+import { Profiler } from "react";
+
+import { launchApp, pass } from "./app";
+
+/** React's tags for function, class, forwardRef and simple memo components. */
+const COMPONENTS = [0, 1, 11, 15];
+const PERFORMED_WORK = 1;
+
+/** The components that did work in the last commit, as React DevTools finds them. */
+function rendered(fiber, found = []) {
+  const before = fiber.alternate;
+  if (
+    COMPONENTS.includes(fiber.tag) &&
+    (!before || fiber.flags % 2 === PERFORMED_WORK)
+  ) {
+    const type = fiber.type.render ?? fiber.type;
+    found.push(type.displayName ?? type.name);
+  }
+  if (fiber.child !== before?.child) {
+    for (let child = fiber.child; child; child = child.sibling) {
+      rendered(child, found);
+    }
+  }
+  return found;
+}
+
+function rootOf(fiber) {
+  return fiber.return ? rootOf(fiber.return) : fiber.stateNode;
+}
+
+/** The real app, with a `measure` that counts what an action costs. */
+export async function launchMetered(options) {
+  let root;
+  let cost;
+  function onCommit() {
+    if (cost) {
+      cost.commits += 1;
+      cost.components.push(...rendered(root.current));
+    }
+  }
+  function Wrapper({ children }) {
+    return (
+      <Profiler id="app" onRender={onCommit}>
+        {children}
+      </Profiler>
+    );
+  }
+  function countWakeUps() {
+    for (const name of ["setTimeout", "setInterval"]) {
+      const arm = global[name];
+      function counting(callback, ...rest) {
+        // In Jest, Reanimated's animation frames are timeouts that pass the time.
+        const isFrame = !rest[0] && `${callback}`.includes("performance.now");
+        return arm(
+          (...args) => {
+            if (cost && !isFrame) {
+              cost.wakeUps += 1;
+            }
+            callback(...args);
+          },
+          ...rest,
+        );
+      }
+      global[name] = Object.assign(counting, arm);
+    }
+  }
+
+  const app = await launchApp({
+    ...options,
+    Wrapper,
+    beforeStart: countWakeUps,
+  });
+  root = rootOf(screen.getByTestId("app").unstable_fiber);
+
+  async function measure(action) {
+    const { storage } = app.phone;
+    const { writes } = storage;
+    cost = { commits: 0, wakeUps: 0, components: [] };
+    await action();
+    const result = {
+      ...cost,
+      renders: cost.components.length,
+      writes: storage.writes - writes,
+    };
+    cost = undefined;
+    return result;
+  }
+
+  /** A minute in steps of 50 ms, after the last tap's animations have ended. */
+  async function minute() {
+    await pass(2000);
+    return measure(async () => {
+      for (let step = 0; step < 1200; step++) {
+        await pass(50);
+      }
+    });
+  }
+
+  return { ...app, measure, minute };
+}

@@ -1,0 +1,56 @@
+import { tap } from "./app";
+import { flow, library, step } from "./flows";
+import { launchMetered } from "./meter";
+import { START } from "./runtime";
+
+async function minuteAfter(records, ...taps) {
+  const app = await launchMetered({ records });
+  for (const id of taps) {
+    await tap(id);
+  }
+  return app.minute();
+}
+
+function stopwatchWith(count) {
+  const laps = Array.from(
+    { length: count },
+    (_, lap) => lap * 1000 + (lap % 7),
+  );
+  const stopwatch = {
+    status: "running",
+    startedAt: START,
+    accumulatedMs: count * 1000,
+    laps,
+  };
+  return minuteAfter({ stopwatch }, "watch-open");
+}
+
+const FOCUS = library(flow(4, step("work", 1500), step("rest", 300)));
+
+const TABATA = library(
+  flow(
+    8,
+    step("prep", 10, { rounds: "first" }),
+    step("work", 20),
+    step("rest", 10),
+  ),
+);
+
+/** What one minute costs in each state. The tests bound it; the benchmark prints it. */
+export const MINUTES = {
+  countdown: () => minuteAfter({}, "quick-start"),
+  routine: () => minuteAfter(FOCUS, "preset"),
+  tabata: () => minuteAfter(TABATA, "preset"),
+  elsewhere: () => minuteAfter(FOCUS, "preset", "back", "tab-calendar"),
+  paused: () => minuteAfter(FOCUS, "preset", "run-toggle"),
+  idle: () =>
+    minuteAfter(
+      FOCUS,
+      "tab-calendar",
+      "tab-almanac",
+      "tab-settings",
+      "tab-timer",
+    ),
+  noLaps: () => stopwatchWith(0),
+  manyLaps: () => stopwatchWith(1000),
+};
