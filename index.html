@@ -29,6 +29,12 @@
       #root * {
         overflow-anchor: none;
       }
+      /* As on a phone, a covered screen keeps its layout. With none, its lists
+         measure every row as 0 high, and draw them all. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* On a desk, keep to a phone's width. A phone on its side keeps its own. */
       @media (min-width: 600px) and (min-height: 520px) {
         #root {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { tap, type } from "../support/app";
+import { pass, tap, type } from "../support/app";
 import { flow, library, step } from "../support/flows";
 import { launchMetered } from "../support/meter";
 import { MINUTES } from "../support/minutes";
@@ -47,6 +47,9 @@ test("in an editor of 100 steps, a keystroke re-renders one row", async () => {
   });
   await tap("preset-menu");
   await tap("preset-edit");
+  while (screen.getAllByTestId("step-summary").length < 100) {
+    await pass(50);
+  }
   await tap(screen.getAllByTestId("step-summary")[50]);
   await type("step-name", "S");
   for (const [field, text] of [

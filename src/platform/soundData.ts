@@ -11,5 +11,10 @@ const DATA_URLS = { work, rest, prep, reminder, tick, end };
 
 export function soundBytes(sound: SoundName): ArrayBuffer {
   const bytes = atob(DATA_URLS[sound].split(",")[1]);
-  return Uint8Array.from(bytes, (byte) => byte.charCodeAt(0)).buffer;
+  const data = new Uint8Array(bytes.length);
+  // A loop, because this runs at start-up and `Uint8Array.from` is far slower.
+  for (let at = 0; at < bytes.length; at++) {
+    data[at] = bytes.charCodeAt(at);
+  }
+  return data.buffer;
 }

@@ -10,6 +10,7 @@ import { watchSchema } from "../../models/watch";
 import { dateProblem } from "../events";
 import { firstSlot } from "../run";
 import { type Culprit, DataError } from "./DataError";
+import { quickCheck } from "./quickCheck";
 import { type Library, routinesOf } from "./routines";
 
 /** Records never change in place, so one that passed once need not be rechecked. */
@@ -42,7 +43,11 @@ function checkList<T extends { id: string }>(
     throw new DataError("foreign");
   }
   const ids = new Set<string>();
+  const isSound = quickCheck(schema);
   list.forEach((record, index) => {
+    if (!passed.has(record) && isSound(record)) {
+      passed.add(record);
+    }
     checkShape(schema, record, () => culprit(index));
     if (ids.has(record.id)) {
       throw new DataError("repeatedId", culprit(index));

@@ -1,5 +1,5 @@
 import { useAtom, useAtomValue, useStore } from "jotai";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import type Animated from "react-native-reanimated";
@@ -12,6 +12,7 @@ import type { StepType } from "../../../../models/flow";
 import { ErrorText } from "../../../../ui/components/ErrorText";
 import { Section } from "../../../../ui/components/Section";
 import { space } from "../../../../ui/theme";
+import { useGrowingCount } from "../../hooks/useGrowingCount";
 import type { Draft, StepRow } from "../../services/draft";
 import { stepFormOf } from "../../services/forms";
 import { plainStep } from "../../services/starters";
@@ -44,6 +45,8 @@ export function StepList({ draft, scroller }: Props) {
   const { t } = useTranslation();
   const store = useStore();
   const [rows, setRows] = useAtom(draft.rows);
+  const count = useGrowingCount(rows.length);
+  const drawn = useMemo(() => rows.slice(0, count), [rows, count]);
   const undoToast = useRef<Toast>(null);
 
   // Undo means nothing once the editor has closed.
@@ -82,9 +85,11 @@ export function StepList({ draft, scroller }: Props) {
       <ListProblem draft={draft} />
       {rows.length > 0 && (
         <Sortable.Grid
-          data={rows}
+          data={drawn}
           renderItem={renderStep}
-          onDragEnd={({ data }) => setRows(data)}
+          onDragEnd={({ data }) =>
+            setRows([...data, ...rows.slice(data.length)])
+          }
           customHandle
           dragActivationDelay={0}
           activeItemScale={1.02}
