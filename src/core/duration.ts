@@ -1,6 +1,4 @@
-export function twoDigits(value: number): string {
-  return String(value).padStart(2, "0");
-}
+import { twoDigits } from "../models/date";
 
 export function splitSeconds(total: number) {
   return {

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { vi } from "date-fns/locale/vi";
 
-import type { CivilDate, LunarDate } from "../models/date";
+import { type CivilDate, type LunarDate, timeOfDayText } from "../models/date";
 import { i18n } from "./i18n";
 
 type SolarStyle =
@@ -39,13 +39,6 @@ export function fullLunarText({ day, month, year, leap }: LunarDate): string {
 
 function withLeapMark(date: string, leap: boolean): string {
   return leap ? i18n.t("calendar.leapDate", { date }) : date;
-}
-
-/** "09:05", from minutes after midnight. */
-export function timeOfDayText(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":");
 }
 
 /** The two clock hours that a branch names. Tý (0) begins the evening before. */

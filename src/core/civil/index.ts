@@ -1,4 +1,4 @@
-import type { CivilDate } from "../../models/date";
+import { type CivilDate, twoDigits } from "../../models/date";
 
 export interface CivilMonth {
   year: number;
@@ -88,8 +88,7 @@ export function localInstant(date: CivilDate, minutesOfDay: number): number {
 
 /** YYYY-MM-DD. */
 export function dateKey({ year, month, day }: CivilDate): string {
-  const pad = (value: number) => String(value).padStart(2, "0");
-  return `${year}-${pad(month)}-${pad(day)}`;
+  return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
 /** A month as rows of seven, with null for the days of its neighbours. */

@@ -1,11 +1,10 @@
 import type { TFunction } from "i18next";
 
-import type { CivilDate } from "../../models/date";
+import { type CivilDate, timeOfDayText } from "../../models/date";
 import type { SavedEvent } from "../../models/event";
 import type { Notice } from "../../models/notice";
 import { describeDay, festivalOf } from "../almanac";
 import { localDateOf, localInstant, shiftDays } from "../civil";
-import { twoDigits } from "../duration";
 import { type EventAlert, upcomingAlerts } from "../events";
 import { isSupported, toLunar } from "../lunar";
 import { joinFacts } from "../run";
@@ -36,8 +35,7 @@ function alertNotice(alert: EventAlert<SavedEvent>, t: TFunction): Notice {
       ? t("notices.tomorrow")
       : t("notices.inDays", { days: daysBefore }),
     bothDates(date, t),
-    timeMin !== undefined &&
-      `${twoDigits(Math.floor(timeMin / 60))}:${twoDigits(timeMin % 60)}`,
+    timeMin !== undefined && timeOfDayText(timeMin),
   );
   return {
     ...common(t),

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ALERT_TIME_MIN, remindersHavePassed } from "../../../core/events";
+import { timeOfDayText } from "../../../models/date";
 import {
   REMINDER_DAYS,
   type ReminderDay,
@@ -9,7 +10,6 @@ import {
 import { Callout } from "../../../ui/components/Callout";
 import { Section } from "../../../ui/components/Section";
 import { SwitchRow } from "../../../ui/components/SwitchRow";
-import { timeOfDayText } from "../../../ui/dates";
 import type { EventDraft } from "../services/eventDraft";
 
 interface Props {

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
+import { timeOfDayText } from "../../../models/date";
 import type { SavedEvent } from "../../../models/event";
 import { Emblem } from "../../../ui/components/Emblem";
-import { lunarText, timeOfDayText } from "../../../ui/dates";
+import { lunarText } from "../../../ui/dates";
 import { corner, space, useAppTheme } from "../../../ui/theme";
 
 interface Props {
