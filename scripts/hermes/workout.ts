@@ -1,0 +1,74 @@
+import { describeDay } from "../../src/core/almanac";
+import { fromDayNumber, toDayNumber } from "../../src/core/civil";
+import { readBackup, writeBackup } from "../../src/core/data";
+import { routinesOf } from "../../src/core/data/routines";
+import { applyWatchControl, lapsOf } from "../../src/core/laps";
+import { FIRST_DAY, LAST_DAY, toLunar, toSolar } from "../../src/core/lunar";
+import { planNotices } from "../../src/core/notices";
+import { applyControl, bandsOf, catchUp, startRun } from "../../src/core/run";
+import { IDLE_WATCH } from "../../src/models/watch";
+
+const CONTROLS = [
+  "pause",
+  "resume",
+  "skip",
+  "previous",
+  "restartStep",
+  "extend",
+  "continue",
+];
+
+/** Exercises every part of the core, and reports a checksum for each. */
+export function workout(backupText, report) {
+  let seed = 1;
+  const random = (below) => (seed = (seed * 48_271) % 2_147_483_647) % below;
+  const sums = {};
+  function note(part, value) {
+    const text = JSON.stringify(value);
+    let sum = sums[part] ?? 0;
+    for (let at = 0; at < text.length; at++) {
+      sum = (sum * 31 + text.charCodeAt(at)) % 1_000_000_007;
+    }
+    sums[part] = sum;
+  }
+
+  for (let day = toDayNumber(FIRST_DAY); day <= toDayNumber(LAST_DAY); day++) {
+    const date = fromDayNumber(day);
+    const lunar = toLunar(date);
+    note("lunar", [lunar, toSolar(lunar)]);
+    if (day % 11 === 0) {
+      const facts = describeDay(date);
+      // Engines may differ in the last bits of a sine.
+      note("almanac", {
+        ...facts,
+        illumination: facts.illumination.toFixed(6),
+      });
+    }
+  }
+
+  const data = readBackup(backupText);
+  note("backup", writeBackup(data));
+  const flow = { ...routinesOf(data)[0], repeatCount: 99 };
+  note("run", bandsOf(flow));
+
+  const t = (key, values) => key + JSON.stringify(values);
+  let now = Date.UTC(2027, 0, 6);
+  let run = startRun(flow, now);
+  let watch = applyWatchControl(IDLE_WATCH, "start", now);
+  for (let move = 0; move < 400; move++) {
+    now += random(move % 40 === 0 ? 2_000_000_000 : 30_000);
+    run = catchUp(run, now);
+    run =
+      run.status === "finished"
+        ? startRun(flow, now)
+        : applyControl(run, CONTROLS[random(CONTROLS.length)], now);
+    watch = applyWatchControl(watch, "lap", now);
+    note("run", run);
+    note(
+      "notices",
+      planNotices({ ...data, run, now, foreground: move % 2 === 0 }, t),
+    );
+  }
+  note("laps", lapsOf(watch.laps));
+  report(JSON.stringify(sums));
+}
