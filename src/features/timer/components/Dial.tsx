@@ -57,9 +57,9 @@ export function Dial({ seconds, size, onTurn }: Props) {
   }
 
   const pan = usePanGesture({
-    runOnJS: true,
+    // The callbacks set React state, and must not be copied to the UI thread.
+    disableReanimated: true,
     minDistance: 0,
-    testID: "dial-pan",
     onBegin: (touch) => {
       held.current = minutes;
       follow(touch, true);
