@@ -10,7 +10,8 @@ import { toastAtom } from "../atoms/feedback";
 import { CONTENT_WIDTH } from "../ui/theme";
 
 const SHOW_MS = 7000;
-const ABOVE_TAB_BAR = 68;
+/** Clears the tab bar with a FAB above it, and the run's two rows of controls. */
+const ABOVE_CONTROLS = 136;
 
 export function ToastBar() {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function ToastBar() {
         action={toast.undo && { label: t("common.undo"), onPress: toast.undo }}
         wrapperStyle={[
           styles.wrapper,
-          { bottom: ABOVE_TAB_BAR, paddingBottom: bottom },
+          { bottom: ABOVE_CONTROLS, paddingBottom: bottom },
         ]}
         testID="toast"
       >

@@ -117,7 +117,8 @@ test.each([
     "Settings, field theme: Must be one of: system, light, dark.",
   ],
   ["a cut-off file", backup().slice(0, -40), "It may be cut off"],
-  ["an empty file", "", "not complete JSON"],
+  ["a stray comma", backup().replace(/}$/, ",}"), "in JSON at position"],
+  ["an empty file", "", "not valid JSON"],
   [
     "another app's JSON",
     '{"version":1,"alarms":[]}',

@@ -101,7 +101,7 @@ test("a reminder shows its note as an alert, and a waiting step keeps it", async
   await app.relaunch(10 * MINUTE);
   expect(screen.getByRole("alert")).toHaveTextContent(/Stir the pot/);
   await tap("run-continue");
-  expect(position()).toBe("Work | 1:30 | Round 1 of 1");
+  expect(position()).toBe("Work | 1:30 | Step 2 of 2");
 });
 
 test("Back leaves the run going, as a card and as a bar on the other pages", async () => {

@@ -29,6 +29,8 @@ export class DataError extends Error {
   constructor(
     readonly fault: DataFault | ValidationError,
     readonly culprit?: Culprit,
+    /** The JSON parser's own words, which say where it stopped. */
+    readonly detail?: string,
   ) {
     super(typeof fault === "string" ? fault : fault.message);
   }

@@ -10,8 +10,8 @@ export function parseVersioned(text: string): Record<string, unknown> {
   let parsed: unknown;
   try {
     parsed = JSON.parse(text);
-  } catch {
-    throw new DataError("notJson");
+  } catch (error) {
+    throw new DataError("notJson", undefined, (error as Error).message);
   }
   if (!isObject(parsed) || parsed.version !== FORMAT_VERSION) {
     const version = isObject(parsed) && parsed.version;

@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { Flow, FlowStep } from "../../models/flow";
 import type { Run } from "../../models/run";
 import { clockText } from "../duration";
+import { tallyBefore, tallyOf } from "./slots";
 import { nextStepOf, stepOf, stepSeconds } from "./view";
 
 export function stepName(step: Pick<FlowStep, "name" | "type">, t: TFunction) {
@@ -22,13 +23,21 @@ export function currentName(run: Run, t: TFunction): string {
   return isQuick(run.flow) ? flowName(run.flow, t) : stepName(stepOf(run), t);
 }
 
-export function roundText(run: Run, t: TFunction): string {
-  return t("timer.run.round", { round: run.round, of: run.flow.repeatCount });
+/** The round. A flow that has only one does not mention it. */
+export function roundIfAny(run: Run, t: TFunction): string | undefined {
+  const of = run.flow.repeatCount;
+  return of > 1 ? t("timer.run.round", { round: run.round, of }) : undefined;
 }
 
-/** The round, for the places that leave it out of a flow with only one. */
-export function roundIfAny(run: Run, t: TFunction): string | undefined {
-  return run.flow.repeatCount > 1 ? roundText(run, t) : undefined;
+/** How far the run has come: its round, or in a single round its step. */
+export function progressText(run: Run, t: TFunction): string {
+  return (
+    roundIfAny(run, t) ??
+    t("timer.run.step", {
+      step: tallyBefore(run.flow, run).steps + 1,
+      of: tallyOf(run.flow).steps,
+    })
+  );
 }
 
 export function stepTitle(run: Run, t: TFunction): string {

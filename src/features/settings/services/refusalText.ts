@@ -21,10 +21,10 @@ function culpritText({ kind, number, name, preset }: Culprit) {
 }
 
 /** Names the record, the field as the file spells it, and the cause. */
-export function refusalText({ fault, culprit }: DataError): string {
+export function refusalText({ fault, culprit, detail }: DataError): string {
   const cause =
     typeof fault === "string"
-      ? i18n.t(`backup.fault.${fault}`, LIMITS)
+      ? i18n.t(`backup.fault.${fault}`, { ...LIMITS, detail })
       : explainRule(fault);
   const field = typeof fault !== "string" && fault.path;
   const where = [

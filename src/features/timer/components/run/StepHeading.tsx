@@ -2,7 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { currentName, isQuick, roundText, stepOf } from "../../../../core/run";
+import {
+  currentName,
+  isQuick,
+  progressText,
+  stepOf,
+} from "../../../../core/run";
 import type { Run } from "../../../../models/run";
 import { Glyph } from "../../../../ui/components/Glyph";
 import { space } from "../../../../ui/theme";
@@ -48,7 +53,7 @@ export function StepHeading({ run, ink }: Props) {
             </Text>
           )}
           <Text variant="titleMedium" style={color} testID="run-round">
-            {roundText(run, t)}
+            {progressText(run, t)}
           </Text>
         </View>
       )}
