@@ -9,15 +9,19 @@ export const ZONES = {
   "Pacific/Kiritimati": 840,
 };
 
+// Jest gives tests a copy of `process`. Only the real one resets the clock.
+const { env } = runInThisContext("process");
+
+/** Moves the phone. Use it inside `runInZone`, which moves it back. */
+export function travelTo(zone) {
+  env.TZ = zone;
+  expect(-new Date(2027, 0, 15).getTimezoneOffset()).toBe(ZONES[zone]);
+}
+
 /** Runs the tests of the enclosing `describe` in a time zone. */
 export function runInZone(zone) {
-  // Jest gives tests a copy of `process`. Only the real one resets the clock.
-  const { env } = runInThisContext("process");
   const before = env.TZ;
-  beforeAll(() => {
-    env.TZ = zone;
-    expect(-new Date(2027, 0, 15).getTimezoneOffset()).toBe(ZONES[zone]);
-  });
+  beforeAll(() => travelTo(zone));
   afterAll(() => {
     if (before === undefined) {
       delete env.TZ;
