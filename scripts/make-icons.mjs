@@ -1,11 +1,12 @@
 // Draws the app's mark, a timer ring around a crescent moon, in every form that
 // the phones and the browser need. The PNGs are rendered by Chromium: the one
 // named by CHROMIUM_PATH, or `chromium` on the PATH.
-import { execFileSync } from "node:child_process";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 
 import { chromium } from "@playwright/test";
+
+import { chromiumPath } from "../e2e/chromium.mjs";
 
 const RES = "android/app/src/main/res";
 const IOS_ICON =
@@ -106,9 +107,7 @@ write(
 );
 
 const browser = await chromium.launch({
-  executablePath:
-    process.env.CHROMIUM_PATH ??
-    execFileSync("which", ["chromium"], { encoding: "utf8" }).trim(),
+  executablePath: chromiumPath(),
 });
 try {
   const page = await browser.newPage();
