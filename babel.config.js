@@ -1,6 +1,15 @@
 module.exports = {
   presets: ["module:@react-native/babel-preset"],
   plugins: ["react-native-worklets/plugin"],
-  // Paper's plugin leaves its unused components out of a release bundle.
-  env: { production: { plugins: ["react-native-paper/babel"] } },
+  env: {
+    production: {
+      // Leaves Paper's unused components out of a release bundle.
+      plugins: [
+        [
+          "react-native-paper/babel",
+          { mappings: require.resolve("./scripts/paper-mappings") },
+        ],
+      ],
+    },
+  },
 };

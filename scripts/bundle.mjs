@@ -39,6 +39,7 @@ function bundle(platform) {
     `--platform=${platform}`,
     "--entry-file=index.js",
     "--dev=false",
+    "--reset-cache",
     "--minify=false",
     `--bundle-output=${source}`,
     `--assets-dest=${join(folder, "assets")}`,

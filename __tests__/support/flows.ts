@@ -88,7 +88,7 @@ export function playlist({ repeatCount, steps }) {
   return list;
 }
 
-export const anyStep = fc.record({
+const anyStep = fc.record({
   type: fc.constantFrom("work", "rest", "prep", "reminder"),
   name: fc.constant(""),
   durationSec: fc.integer({ min: 1, max: 25 }),

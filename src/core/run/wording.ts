@@ -40,7 +40,7 @@ export function progressText(run: Run, t: TFunction): string {
   );
 }
 
-export function stepTitle(run: Run, t: TFunction): string {
+function stepTitle(run: Run, t: TFunction): string {
   return joinFacts(currentName(run, t), clockText(stepSeconds(run)));
 }
 
