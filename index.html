@@ -6,10 +6,12 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="/icon.svg" />
     <title>Timer Lunar Calendar</title>
     <style>
+      html {
+        color-scheme: light dark;
+      }
       html,
       body,
       #root {
