@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { Switch, Text, TouchableRipple } from "react-native-paper";
+import { Switch, TouchableRipple } from "react-native-paper";
 
-import { space, TOUCH, useAppTheme } from "../theme";
+import { SettingRow } from "./SettingRow";
 
 interface Props {
   label: string;
@@ -24,8 +24,6 @@ export function SwitchRow({
   disabled,
   testID,
 }: Props) {
-  const { colors } = useAppTheme();
-  const detail = warning ?? hint;
   return (
     <TouchableRipple
       role="switch"
@@ -36,41 +34,20 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       testID={testID}
     >
-      <View style={styles.row}>
-        <View style={styles.words}>
-          <Text
-            variant="bodyLarge"
-            style={disabled && { color: colors.onSurfaceDisabled }}
-          >
-            {label}
-          </Text>
-          {detail !== undefined && (
-            <Text
-              variant="bodyMedium"
-              style={{
-                color: warning ? colors.error : colors.onSurfaceVariant,
-              }}
-            >
-              {detail}
-            </Text>
-          )}
-        </View>
+      <SettingRow
+        label={label}
+        detail={warning ?? hint}
+        warns={Boolean(warning)}
+        disabled={disabled}
+      >
         <View aria-hidden style={styles.picture}>
           <Switch value={value} disabled={disabled} />
         </View>
-      </View>
+      </SettingRow>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.lg,
-    minHeight: TOUCH,
-    paddingVertical: space.xs,
-  },
-  words: { flex: 1 },
   picture: { pointerEvents: "none" },
 });

@@ -1,9 +1,8 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { FAB } from "react-native-paper";
 
 import { eventsAtom } from "../../../atoms/events";
 import { dateKey } from "../../../core/civil";
@@ -11,11 +10,12 @@ import type { CivilDate } from "../../../models/date";
 import { EVENT_CATEGORIES } from "../../../models/event";
 import { ActionButton } from "../../../ui/components/ActionButton";
 import { EmptyState } from "../../../ui/components/EmptyState";
+import { ListWithAdd } from "../../../ui/components/ListWithAdd";
 import { ScrollBody } from "../../../ui/components/ScrollBody";
 import { Section } from "../../../ui/components/Section";
 import { SelectField } from "../../../ui/components/SelectField";
 import { solarText } from "../../../ui/dates";
-import { CONTENT_WIDTH, space } from "../../../ui/theme";
+import { space } from "../../../ui/theme";
 import { useEventRoutes } from "../hooks/useEventRoutes";
 import {
   type CategoryFilter,
@@ -29,8 +29,6 @@ interface Props {
 }
 
 const FILTERS: CategoryFilter[] = ["all", ...EVENT_CATEGORIES];
-/** Otherwise an event added at the top would appear above the screen's edge. */
-const NO_ANCHOR = { disabled: true };
 
 function keyOf({ date, event }: ListRow) {
   return event ? `${dateKey(date)} ${event.id}` : dateKey(date);
@@ -84,14 +82,12 @@ export function EventList({ today }: Props) {
   }
 
   return (
-    <View style={styles.column}>
-      <FlashList
+    <View style={styles.pane}>
+      <ListWithAdd
         data={rows}
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        contentContainerStyle={styles.list}
         ListHeaderComponent={
           <SelectField
             label={t("events.category.label")}
@@ -112,13 +108,11 @@ export function EventList({ today }: Props) {
           />
         }
         testID="event-list"
-      />
-      <FAB
-        icon="plus"
-        accessibilityLabel={t("events.add")}
-        onPress={() => add()}
-        style={styles.add}
-        testID="event-add"
+        add={{
+          label: t("events.add"),
+          onPress: () => add(),
+          testID: "event-add",
+        }}
       />
     </View>
   );
@@ -126,16 +120,7 @@ export function EventList({ today }: Props) {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: "center" },
-  column: {
-    flex: 1,
-    width: "100%",
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: "center",
-    paddingTop: space.sm,
-  },
-  // The last row scrolls clear of the floating button.
-  list: { paddingHorizontal: space.lg, paddingBottom: 88 },
+  pane: { flex: 1, paddingTop: space.sm },
   month: { paddingTop: space.lg },
   row: { paddingTop: space.sm },
-  add: { position: "absolute", right: space.lg, bottom: space.lg },
 });

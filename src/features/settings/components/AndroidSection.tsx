@@ -1,14 +1,14 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { Icon, TouchableRipple } from "react-native-paper";
 
 import {
   openSystemSettingsAtom,
   permissionAtom,
 } from "../../../atoms/permission";
 import { Section } from "../../../ui/components/Section";
-import { space, TOUCH, useAppTheme } from "../../../ui/theme";
+import { SettingRow } from "../../../ui/components/SettingRow";
+import { useAppTheme } from "../../../ui/theme";
 
 /** The system settings that can hold an alarm back, each with its state. */
 export function AndroidSection() {
@@ -32,34 +32,16 @@ export function AndroidSection() {
           key={page}
           role="button"
           onPress={() => open(page)}
-          style={styles.row}
           testID={`system-${page}`}
         >
-          <>
-            <View style={styles.words}>
-              <Text variant="bodyLarge">{t(`settings.android.${page}`)}</Text>
-              <Text
-                variant="bodyMedium"
-                style={{ color: colors.onSurfaceVariant }}
-              >
-                {t(`settings.android.${state}`)}
-              </Text>
-            </View>
+          <SettingRow
+            label={t(`settings.android.${page}`)}
+            detail={t(`settings.android.${state}`)}
+          >
             <Icon source="open-in-new" size={24} color={colors.primary} />
-          </>
+          </SettingRow>
         </TouchableRipple>
       ))}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.lg,
-    minHeight: TOUCH,
-    paddingVertical: space.xs,
-  },
-  words: { flex: 1 },
-});

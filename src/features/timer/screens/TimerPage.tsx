@@ -1,20 +1,18 @@
-import { FlashList } from "@shopify/flash-list";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { FAB } from "react-native-paper";
 
 import { roomForPresetAtom, routinesAtom } from "../../../atoms/routines";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import type { Routine } from "../../../models/flow";
 import { ActionButton } from "../../../ui/components/ActionButton";
 import { EmptyState } from "../../../ui/components/EmptyState";
+import { ListWithAdd } from "../../../ui/components/ListWithAdd";
 import { Screen } from "../../../ui/components/Screen";
 import { KEYBOARD_PROPS } from "../../../ui/components/ScrollBody";
 import { Section } from "../../../ui/components/Section";
-import { KEEP_OFFSET } from "../../../ui/lists";
-import { CONTENT_WIDTH, space } from "../../../ui/theme";
+import { space } from "../../../ui/theme";
 import { useRoom } from "../../../ui/useRoom";
 import { PresetCard } from "../components/PresetCard";
 import { PresetSheet } from "../components/PresetSheet";
@@ -69,32 +67,26 @@ export function TimerPage() {
         </ActionButton>
       }
     >
-      <View style={styles.column}>
-        <FlashList
-          {...KEYBOARD_PROPS}
-          data={routines}
-          keyExtractor={(routine) => routine.id}
-          renderItem={renderPreset}
-          maintainVisibleContentPosition={KEEP_OFFSET}
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={Header}
-          ListEmptyComponent={
-            <EmptyState
-              icon="playlist-plus"
-              title={t("timer.presets.empty")}
-              hint={t("timer.presets.emptyHint")}
-            />
-          }
-        />
-        <FAB
-          icon="plus"
-          label={routines.length === 0 && !low ? t("timer.presets.add") : ""}
-          accessibilityLabel={t("timer.presets.add")}
-          onPress={create}
-          style={styles.fab}
-          testID="preset-add"
-        />
-      </View>
+      <ListWithAdd
+        {...KEYBOARD_PROPS}
+        data={routines}
+        keyExtractor={(routine) => routine.id}
+        renderItem={renderPreset}
+        ListHeaderComponent={Header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="playlist-plus"
+            title={t("timer.presets.empty")}
+            hint={t("timer.presets.emptyHint")}
+          />
+        }
+        add={{
+          label: t("timer.presets.add"),
+          showLabel: routines.length === 0 && !low,
+          onPress: create,
+          testID: "preset-add",
+        }}
+      />
       {menuFor && (
         <PresetSheet routine={menuFor} onClosed={() => setMenuFor(undefined)} />
       )}
@@ -102,14 +94,4 @@ export function TimerPage() {
   );
 }
 
-const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: "100%",
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: "center",
-  },
-  list: { paddingHorizontal: space.lg, paddingBottom: 88 },
-  header: { gap: space.lg },
-  fab: { position: "absolute", right: space.lg, bottom: space.lg },
-});
+const styles = StyleSheet.create({ header: { gap: space.lg } });
