@@ -60,9 +60,10 @@ export function startRuntime(devices: Devices): Runtime {
 
   async function start() {
     await Promise.all([store.set(loadAtom), store.set(readPermissionAtom)]);
-    store.set(advanceRunAtom, false);
     if (devices.lifecycle.isForeground()) {
       store.set(returnAtom);
+    } else {
+      store.set(advanceRunAtom, false);
     }
     stops.push(
       devices.lifecycle.onChange(onLifecycle),

@@ -1,31 +1,21 @@
-import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import {
-  openSystemSettingsAtom,
-  permissionAtom,
-} from "../../../atoms/permission";
+import { useAlertTrouble } from "../../../hooks/useAlertTrouble";
 import { Callout } from "../../../ui/components/Callout";
-import { HAS_SYSTEM_SETTINGS } from "../../../ui/host";
 
 export function PermissionBanner() {
   const { t } = useTranslation();
-  const { notices, exactAlarms } = useAtomValue(permissionAtom);
-  const open = useSetAtom(openSystemSettingsAtom);
-  const denied = notices === "denied";
-  if (!denied && exactAlarms !== false) {
+  const trouble = useAlertTrouble();
+  if (!trouble) {
     return null;
   }
-  const blocked = HAS_SYSTEM_SETTINGS ? "denied" : "deniedInBrowser";
-  const fix = {
-    label: t("settings.banner.open"),
-    onPress: () => open(denied ? "notifications" : "alarms"),
-  };
+  const { denied, mend } = trouble;
+  const blocked = mend ? "denied" : "deniedInBrowser";
   return (
     <Callout
       icon="bell-off-outline"
       text={t(`settings.banner.${denied ? blocked : "inexact"}`)}
-      action={HAS_SYSTEM_SETTINGS ? fix : undefined}
+      action={mend && { label: t("settings.banner.open"), onPress: mend }}
       testID="permission-banner"
     />
   );
